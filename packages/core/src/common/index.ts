@@ -1,0 +1,3 @@
+export * from './coded-error';
+export * from './text';
+export * from './time';

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** ISO 8601 in UTC. Values from `toIsoDateTime` sort chronologically as strings. */
+export const dateTimeSchema = z.iso.datetime();
+
+export function toIsoDateTime(epochMs: number): string {
+  return new Date(epochMs).toISOString();
+}

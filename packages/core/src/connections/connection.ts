@@ -1,0 +1,34 @@
+import { v5 as createUuidV5 } from 'uuid';
+import { z } from 'zod';
+import { dateTimeSchema } from '../common';
+import { profileSchema } from '../profile';
+
+export const MAX_NOTES_LENGTH = 5_000;
+
+/** Part of the stored format: changing it changes every connection's id. */
+const CONNECTION_ID_NAMESPACE = '8f0c5d1e-6b7a-4c39-9e52-3d41a7b6c980';
+
+export const connectionSchema = z.looseObject({
+  id: z.string(),
+  /** Absent for a person without the app. */
+  peerUserId: z.string().optional(),
+  peerPublicKey: z.string().optional(),
+  exchangeId: z.string().optional(),
+  creationSource: z.enum(['exchange', 'scan', 'manual', 'import']).optional(),
+  cardSnapshot: profileSchema,
+  metAt: dateTimeSchema,
+  metPlace: z.string().optional(),
+  eventId: z.string().optional(),
+  notes: z.string(),
+  tags: z.array(z.string()),
+  lastInteractionAt: dateTimeSchema,
+  createdAt: dateTimeSchema,
+  blocked: z.boolean(),
+  isFollowUpMuted: z.boolean().optional(),
+});
+export type Connection = z.infer<typeof connectionSchema>;
+
+/** Deterministic, so two phones of one account create the same record for `peerUserId`. */
+export function getConnectionId(peerUserId: string): string {
+  return createUuidV5(peerUserId, CONNECTION_ID_NAMESPACE);
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import { z } from 'zod';
+
+export const roomPayloadSchema = z.object({ type: z.literal('room') });

@@ -1,0 +1,4 @@
+// SCAFFOLD
+import { z } from 'zod';
+
+export const placePayloadSchema = z.object({ type: z.literal('place') });

@@ -1,0 +1,2 @@
+export * from './recommendation';
+export * from './recommendation-payload';
