@@ -1,0 +1,14 @@
+import type { BluetoothLink } from './bluetooth-central';
+import type { Unsubscribe } from './subscription';
+
+/** Switching Bluetooth off acts as `stop`; call `startAdvertising` again once it is on. */
+export interface BluetoothPeripheral {
+  /** Publishes the service if necessary and advertises it. */
+  startAdvertising(advertisementId: string): Promise<void>;
+  /** Open links stay open. */
+  stopAdvertising(): Promise<void>;
+  /** Stops advertising, removes the service and closes every link. */
+  stop(): Promise<void>;
+  /** Reports each central's link before its first frame; attach listeners synchronously. */
+  onLink(listener: (link: BluetoothLink) => void): Unsubscribe;
+}
