@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../../theme';
+import { IconButton } from '../buttons/IconButton';
+import { AppText } from '../elements/AppText';
+
+export interface ScreenHeaderProps {
+  title: string;
+  /** Defaults to the back button; null leaves the slot empty. */
+  headerLeft?: ReactNode;
+  headerRight?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  headerLeft = <BackButton />,
+  headerRight,
+}: ScreenHeaderProps) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.slot}>{headerLeft}</View>
+      <AppText
+        role={title ? 'heading' : undefined}
+        variant="title"
+        isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
+        {title}
+      </AppText>
+      <View style={styles.slot}>{headerRight}</View>
+    </View>
+  );
+}
+
+function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />;
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  slot: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flex: 1 },
+});

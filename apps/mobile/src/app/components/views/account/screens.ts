@@ -1,0 +1,5 @@
+import { PrivacyScreen } from './PrivacyScreen';
+
+export const ACCOUNT_SCREENS = {
+  Privacy: PrivacyScreen,
+};

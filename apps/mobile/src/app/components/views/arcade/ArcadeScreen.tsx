@@ -1,0 +1,10 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function ArcadeScreen() {
+  return (
+    <Screen title="Arcade" headerLeft={null}>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export type ArcadeParams = {
+  SandRaking: undefined;
+};

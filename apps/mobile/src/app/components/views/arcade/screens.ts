@@ -1,0 +1,5 @@
+import { SandRakingScreen } from './SandRakingScreen';
+
+export const ARCADE_SCREENS = {
+  SandRaking: SandRakingScreen,
+};

@@ -1,0 +1,5 @@
+import type { ProFeature } from '@wellmet/core';
+
+export type BillingParams = {
+  Paywall: { feature?: ProFeature };
+};

@@ -1,0 +1,5 @@
+import { PaywallScreen } from './PaywallScreen';
+
+export const BILLING_SCREENS = {
+  Paywall: PaywallScreen,
+};

@@ -1,0 +1,5 @@
+// SCAFFOLD
+
+export function SafetyRows(_props: { peerUserId: string; displayName: string; onAction?(): void }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export type BlockingParams = {
+  BlockedPeople: undefined;
+};

@@ -1,0 +1,5 @@
+import { BlockedPeopleScreen } from './BlockedPeopleScreen';
+
+export const BLOCKING_SCREENS = {
+  BlockedPeople: BlockedPeopleScreen,
+};

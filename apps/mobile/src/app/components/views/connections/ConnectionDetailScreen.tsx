@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function ConnectionDetailScreen() {
+  return <Screen title="ConnectionDetail">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+// SCAFFOLD
+
+export function MeetupDialog(_props: { connectionId: string; meetupId?: string; onClose(): void }) {
+  return null;
+}

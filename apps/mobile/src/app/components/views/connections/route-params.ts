@@ -1,0 +1,3 @@
+export type ConnectionsParams = {
+  ConnectionDetail: { connectionId: string; isNewExchange?: boolean };
+};

@@ -1,0 +1,5 @@
+import { ConnectionDetailScreen } from './ConnectionDetailScreen';
+
+export const CONNECTIONS_SCREENS = {
+  ConnectionDetail: ConnectionDetailScreen,
+};

@@ -1,0 +1,4 @@
+export type ContactFilesParams = {
+  Import: undefined;
+  Export: { connectionIds?: string[]; selectionName?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+// SCAFFOLD
+
+export function EventModeButton() {
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function ScannedRoomScreen() {
+  return <Screen title="ScannedRoom">{null}</Screen>;
+}

@@ -1,0 +1,7 @@
+import type { QrPayload } from '@wellmet/core';
+
+export type EventsParams = {
+  Events: undefined;
+  EventDetail: { eventId: string };
+  ScannedRoom: { payload: Extract<QrPayload, { type: 'room' }> };
+};

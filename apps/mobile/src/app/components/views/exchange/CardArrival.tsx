@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ReactNode } from 'react';
+
+export function CardArrival(props: { isAnimated: boolean; children: ReactNode }) {
+  return props.children;
+}

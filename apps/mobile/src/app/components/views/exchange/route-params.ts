@@ -1,0 +1,6 @@
+import type { QrPayload } from '@wellmet/core';
+
+export type ExchangeParams = {
+  ScanConfirm: { peerUserId: string };
+  ScannedExchange: { payload: Extract<QrPayload, { type: 'exchange' }> };
+};

@@ -1,0 +1,7 @@
+import { ScanConfirmScreen } from './ScanConfirmScreen';
+import { ScannedExchangeScreen } from './ScannedExchangeScreen';
+
+export const EXCHANGE_SCREENS = {
+  ScanConfirm: ScanConfirmScreen,
+  ScannedExchange: ScannedExchangeScreen,
+};

@@ -1,0 +1,3 @@
+export type InsightsParams = {
+  Insights: undefined;
+};

@@ -1,0 +1,5 @@
+import { InsightsScreen } from './InsightsScreen';
+
+export const INSIGHTS_SCREENS = {
+  Insights: InsightsScreen,
+};

@@ -1,0 +1,5 @@
+// SCAFFOLD
+
+export function GameInvitationListener() {
+  return null;
+}

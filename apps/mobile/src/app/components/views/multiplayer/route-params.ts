@@ -1,0 +1,3 @@
+export type MultiplayerParams = {
+  GamePairing: { gameId: 'boxClaim' | 'oddShapeDuel' };
+};

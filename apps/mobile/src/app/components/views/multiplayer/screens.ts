@@ -1,0 +1,5 @@
+import { GamePairingScreen } from './GamePairingScreen';
+
+export const MULTIPLAYER_SCREENS = {
+  GamePairing: GamePairingScreen,
+};

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function ScannedPlaceScreen() {
+  return <Screen title="ScannedPlace">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { ScannedPlaceScreen } from './ScannedPlaceScreen';
+
+export const PLACES_SCREENS = {
+  ScannedPlace: ScannedPlaceScreen,
+};

@@ -1,0 +1,5 @@
+import { ProfileEditScreen } from './ProfileEditScreen';
+
+export const PROFILE_SCREENS = {
+  ProfileEdit: ProfileEditScreen,
+};

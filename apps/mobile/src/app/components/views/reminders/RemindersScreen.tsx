@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function RemindersScreen() {
+  return <Screen title="Reminders">{null}</Screen>;
+}

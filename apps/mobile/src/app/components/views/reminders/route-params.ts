@@ -1,0 +1,4 @@
+export type RemindersParams = {
+  Reminders: undefined;
+  ReminderEditor: { connectionIds: string[]; reminderId?: string };
+};

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function ReportScreen() {
+  return <Screen title="Report">{null}</Screen>;
+}

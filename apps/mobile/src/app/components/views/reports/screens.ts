@@ -1,0 +1,5 @@
+import { ReportScreen } from './ReportScreen';
+
+export const REPORTS_SCREENS = {
+  Report: ReportScreen,
+};

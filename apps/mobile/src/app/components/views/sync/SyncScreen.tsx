@@ -1,0 +1,6 @@
+// SCAFFOLD
+import { Screen } from '../../ui/layout/Screen';
+
+export function SyncScreen() {
+  return <Screen title="Sync">{null}</Screen>;
+}

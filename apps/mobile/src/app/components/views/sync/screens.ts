@@ -1,0 +1,5 @@
+import { SyncScreen } from './SyncScreen';
+
+export const SYNC_SCREENS = {
+  Sync: SyncScreen,
+};

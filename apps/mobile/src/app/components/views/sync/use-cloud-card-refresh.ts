@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function useCloudCardRefresh(_connectionId: string): void {}
