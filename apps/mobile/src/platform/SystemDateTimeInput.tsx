@@ -1,0 +1,59 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { Platform } from 'react-native';
+import type { DateTimeInputProps } from '../client/services/date-time-input';
+
+export const SystemDateTimeInput = Platform.OS === 'android' ? DialogPicker : InlinePicker;
+
+function InlinePicker({
+  accessibilityLabel,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimeInputProps) {
+  return (
+    <DateTimePicker
+      accessibilityLabel={accessibilityLabel}
+      mode={mode}
+      display={mode === 'date' ? 'inline' : 'spinner'}
+      themeVariant="dark"
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      onValueChange={(_event, date) => onChange(date)}
+    />
+  );
+}
+
+/** Opened once: the library's component resets the user's selection whenever a callback changes. */
+function DialogPicker({
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+  onClose,
+}: DateTimeInputProps) {
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value,
+      minimumDate,
+      maximumDate,
+      onDismiss: onClose,
+      onValueChange(_event, date) {
+        onClose();
+        onChange(date);
+      },
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { AudioPlayer } from '../client/services/audio-player';
+
+export function createAudioPlayer(): AudioPlayer {
+  return {} as AudioPlayer;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { BluetoothPeripheral } from '../../client/services/bluetooth-peripheral';
+
+export function createBluetoothPeripheral(): BluetoothPeripheral {
+  return {} as BluetoothPeripheral;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { DeviceContacts } from '../client/services/device-contacts';
+
+export function createDeviceContacts(): DeviceContacts {
+  return {} as DeviceContacts;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { FilePicker } from '../client/services/file-picker';
+
+export function createFilePicker(): FilePicker {
+  return {} as FilePicker;
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { Geolocation } from '../client/services/geolocation';
+
+export function createGeolocation(): Geolocation {
+  return {} as Geolocation;
+}
