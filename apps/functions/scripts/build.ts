@@ -1,0 +1,3 @@
+import { bundleFunctions } from './bundle-functions';
+
+void bundleFunctions('src/index.ts', 'dist').then((buildContext) => buildContext.dispose());
