@@ -1,0 +1,8 @@
+// SCAFFOLD
+import type { FakeServerEnvironment } from './fake-environment';
+
+export type FakeRecordServer = object;
+
+export function createFakeRecordServer(_environment: FakeServerEnvironment): FakeRecordServer {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PreviewPhone } from '../preview-host';
+
+export function TiltControls(_props: { phone: PreviewPhone }) {
+  return null;
+}
