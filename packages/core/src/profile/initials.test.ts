@@ -1,0 +1,13 @@
+import { expect, it } from 'vitest';
+import { getInitials } from './initials';
+
+it.each([
+  ['ada van okafor', 'AO'],
+  ['Ada', 'A'],
+  ['Ada 🚀', 'A'],
+  ['🚀', '🚀'],
+  ['山田 太郎', '山太'],
+  ['', ''],
+])('abbreviates %j as %j', (displayName, expected) => {
+  expect(getInitials(displayName)).toBe(expected);
+});
