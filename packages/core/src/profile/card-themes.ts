@@ -18,7 +18,7 @@ export const DEFAULT_CARD_THEME: CardTheme = {
 export const CARD_THEMES: readonly CardTheme[] = [
   DEFAULT_CARD_THEME,
   { id: 'lagoon', name: 'Lagoon', base: '#0C1438', accent: '#2BD4BD', secondaryAccent: '#E56BEB' },
-  { id: 'iris', name: 'Iris', base: '#0C2436', accent: '#A566F5', secondaryAccent: '#5CE087' },
+  { id: 'iris', name: 'Iris', base: '#0C2436', accent: '#AB6EF5', secondaryAccent: '#5CE087' },
   { id: 'fern', name: 'Fern', base: '#0A2033', accent: '#35CC67', secondaryAccent: '#AF6EF0' },
   { id: 'cobalt', name: 'Cobalt', base: '#220D35', accent: '#4A94FA', secondaryAccent: '#F5668C' },
   { id: 'coral', name: 'Coral', base: '#330C3B', accent: '#FF5F6B', secondaryAccent: '#6688F5' },
