@@ -1,6 +1,45 @@
-// SCAFFOLD
+import { useKeepAwake } from 'expo-keep-awake';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { LAST_QR_MODE, type QrMode } from '../../../../client/sharing/sharing-preferences';
+import { useLocalValue } from '../../../hooks/use-records';
+import type { ScreenProps } from '../../../navigation/route-params';
+import { useAccount } from '../../../providers/contexts';
+import { IconButton } from '../../ui/buttons/IconButton';
+import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Screen } from '../../ui/layout/Screen';
+import { ExchangeCodePanel } from '../exchange/ExchangeCodePanel';
 
-export function MyQrScreen() {
-  return <Screen title="MyQr">{null}</Screen>;
+const MODE_OPTIONS = [
+  { value: 'exchange', label: 'Swap' },
+  { value: 'invite', label: 'Invite' },
+  { value: 'vcard', label: 'Contact' },
+] as const;
+
+export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { localValues } = useAccount();
+  const lastMode = useLocalValue(LAST_QR_MODE);
+  const mode = route.params?.mode ?? lastMode;
+
+  function selectMode(newMode: QrMode) {
+    navigation.setParams({ mode: newMode });
+    // If storage is full the code still shows; only the choice is not remembered.
+    localValues.set(LAST_QR_MODE, newMode).catch(() => undefined);
+  }
+
+  return (
+    <Screen
+      title="My QR"
+      headerRight={
+        <IconButton
+          icon={ScanLine}
+          label="Scan their code"
+          onPress={() => navigation.replace('Scanner')}
+        />
+      }
+    >
+      <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={selectMode} />
+      {mode === 'exchange' && <ExchangeCodePanel />}
+    </Screen>
+  );
 }

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { AppText } from '../../ui/elements/AppText';
+import { Banner } from '../../ui/elements/Banner';
+import { ProgressBar } from '../../ui/elements/ProgressBar';
+import type { ScanStatus } from './use-code-reader';
+
+const FAILURE_TEXTS = {
+  unknown: {
+    title: 'That isn’t a contact code',
+    message: 'Try a Wellmet code, a contact card or a profile like LinkedIn.',
+  },
+  damaged: {
+    title: 'That code is damaged',
+    message: 'Ask them to show it again, and hold your phone steady.',
+  },
+  newerVersion: {
+    title: 'Update Wellmet to read this',
+    message: 'The code was made by a newer version of the app.',
+  },
+};
+
+export function ScanStatusPanel({ status }: { status: ScanStatus | undefined }) {
+  return (
+    <View style={styles.panel}>
+      <ScanStatusContent status={status} />
+    </View>
+  );
+}
+
+function ScanStatusContent({ status }: { status: ScanStatus | undefined }) {
+  if (!status) {
+    return (
+      <>
+        <AppText variant="bodyStrong" isCentered>
+          Point at their code
+        </AppText>
+        <AppText variant="small" tone="muted" isCentered>
+          Any Wellmet code, a contact card, or a profile like LinkedIn.
+        </AppText>
+      </>
+    );
+  }
+  if (status.type !== 'progress') return <Banner tone="warning" {...FAILURE_TEXTS[status.type]} />;
+  return (
+    <>
+      <AppText variant="bodyStrong" isCentered>
+        Hold steady
+      </AppText>
+      <ProgressBar
+        fraction={status.receivedCount / status.partCount}
+        accessibilityLabel="Parts scanned"
+      />
+      <AppText variant="small" tone="muted" isCentered aria-live="polite">
+        {status.receivedCount} of {status.partCount} parts scanned
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // As high as a banner, so that the camera preview keeps its size when the status changes.
+  panel: { minHeight: 100, justifyContent: 'center', gap: spacing.sm },
+});
