@@ -1,6 +1,5 @@
 import path from 'node:path';
-import { DEFAULT_CARD_THEME } from '@wellmet/core';
-import { LOGO_GEOMETRY } from '@wellmet/mobile/src/app/theme/logo-geometry';
+import { DEFAULT_CARD_THEME, LOGO_GEOMETRY } from '@wellmet/core';
 import { launchChromium } from '../browser/chromium';
 import { APP_DIRECTORY } from './example-environment';
 import { registerCleanup, runScript } from './processes';

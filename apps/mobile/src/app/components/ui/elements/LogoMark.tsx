@@ -1,7 +1,6 @@
-import { DEFAULT_CARD_THEME } from '@wellmet/core';
+import { DEFAULT_CARD_THEME, LOGO_GEOMETRY } from '@wellmet/core';
 import Svg, { Path } from 'react-native-svg';
 import { colors } from '../../../theme';
-import { LOGO_GEOMETRY } from '../../../theme/logo-geometry';
 
 export function LogoMark({ size }: { size: number }) {
   const { viewBox, strokeWidth, leftFigure, rightFigure } = LOGO_GEOMETRY;
