@@ -56,7 +56,7 @@ export function createEmulatorServices(
     ...device,
     ...firebaseServices,
     platformSignIn,
-    billing: createEmulatorBilling(firebase, firebaseServices.cloudFunctions, device),
+    billing: createEmulatorBilling(firebaseServices.cloudFunctions, device),
     push: createFakePush(firebaseServices.cloudFunctions),
     invitePageUrl: `${getFunctionUrl('invite', host)}/`,
   } satisfies Services;

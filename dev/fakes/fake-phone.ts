@@ -82,7 +82,7 @@ export function createFakePhone(
     cloudFunctions,
     cloudRecords: createFakeCloudRecords(world.server.records, environment),
     roomPresence: createFakeRoomPresence(world.server.rooms, environment),
-    billing: createFakeBilling(world.server.billing, environment),
+    billing: createFakeBilling(cloudFunctions, environment),
     push: createFakePush(cloudFunctions),
     invitePageUrl: 'https://invite.example.com/',
   } satisfies Services;

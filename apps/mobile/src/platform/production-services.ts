@@ -27,7 +27,7 @@ export function createProductionServices(): Services {
       webClientId: config.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: config.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     }),
-    billing: createStoreBilling(firebase, firebaseServices.cloudFunctions),
+    billing: createStoreBilling(firebaseServices.cloudFunctions),
     push: createPush(),
     invitePageUrl: config.EXPO_PUBLIC_INVITE_PAGE_URL,
   };
