@@ -1,1 +1,5 @@
 export * from './entitlement';
+export * from './plans';
+export * from './purchase-verification';
+export * from './store-subscription';
+export * from './store-transaction';
