@@ -10,7 +10,7 @@ import { IsInRowGroupContext } from './RowGroup';
 
 export interface ListRowProps extends Pick<
   PressableProps,
-  'role' | 'aria-label' | 'aria-checked' | 'disabled' | 'onLongPress'
+  'role' | 'accessibilityHint' | 'aria-label' | 'aria-checked' | 'disabled' | 'onLongPress'
 > {
   title: string;
   subtitle?: string;

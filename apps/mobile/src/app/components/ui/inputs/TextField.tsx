@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   },
   multiline: {
     minHeight: 112,
+    maxHeight: 224,
     paddingVertical: spacing.lg,
     lineHeight: textVariants.body.lineHeight,
     textAlignVertical: 'top',

@@ -1,4 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 
@@ -6,7 +7,7 @@ import { spacing } from '../../../theme';
 const SCROLL_ANCHORING = { disabled: true };
 
 /** A recycling list of rows. Put it in a <Screen isScrollable={false}>. */
-export function RowList<Item>(listProps: FlashListProps<Item>) {
+export function RowList<Item>(listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }) {
   return (
     <FlashList
       ItemSeparatorComponent={RowSeparator}
