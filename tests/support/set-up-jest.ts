@@ -1,3 +1,10 @@
+// Hermes has no Buffer. If @exodus/bytes finds Node's while it loads, it takes Expo's UTF-8-only
+// TextDecoder for Node's and throws.
+const nodeBuffer = globalThis.Buffer;
+Reflect.deleteProperty(globalThis, 'Buffer');
+jest.requireActual('@exodus/bytes/encoding.js');
+globalThis.Buffer = nodeBuffer;
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
