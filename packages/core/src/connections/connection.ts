@@ -1,7 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 import { dateTimeSchema } from '../common';
-import { profileSchema } from '../profile';
+import { profileSchema, type CardFields } from '../profile';
 
 export const MAX_NOTES_LENGTH = 5_000;
 
@@ -31,4 +31,9 @@ export type Connection = z.infer<typeof connectionSchema>;
 /** Deterministic, so two phones of one account create the same record for `peerUserId`. */
 export function getConnectionId(peerUserId: string): string {
   return createUuidV5(peerUserId, CONNECTION_ID_NAMESPACE);
+}
+
+/** "Robotics engineer · Northwind Labs" */
+export function formatCardRole(card: Pick<CardFields, 'headline' | 'company'>): string {
+  return [card.headline, card.company].filter(Boolean).join(' · ');
 }

@@ -1,9 +1,22 @@
-// SCAFFOLD
-import type { Connection } from '@wellmet/core';
+import { sortConnections, type Connection } from '@wellmet/core';
+import { useMemo } from 'react';
+import { SearchField } from '../../ui/inputs/SearchField';
+import { ConnectionList } from './ConnectionList';
+import { useConnectionSearch } from './use-connection-search';
 
-export function ConnectionPicker(_props: {
+interface ConnectionPickerProps {
   connections: readonly Connection[];
   onPick(connection: Connection): void;
-}) {
-  return null;
+}
+
+/** A searchable list, most recent first. Put it in a <Screen isScrollable={false}>. */
+export function ConnectionPicker({ connections, onPick }: ConnectionPickerProps) {
+  const sortedConnections = useMemo(() => sortConnections(connections, 'recent'), [connections]);
+  const { query, setQuery, results, resultsQuery } = useConnectionSearch(sortedConnections);
+  return (
+    <>
+      <SearchField label="Search people" query={query} onQueryChange={setQuery} />
+      <ConnectionList connections={results} query={resultsQuery} onPress={onPick} />
+    </>
+  );
 }

@@ -1,0 +1,62 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import type { Connection } from '@wellmet/core';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useNowMs } from '../../../hooks/use-now-ms';
+import { EmptyState } from '../../ui/elements/EmptyState';
+import { RowList } from '../../ui/layout/RowList';
+import { ConnectionRow } from './ConnectionRow';
+import type { ConnectionSelection } from './use-connection-selection';
+
+interface ConnectionListProps {
+  connections: readonly Connection[];
+  /** The search that produced `connections`. */
+  query: string;
+  /** The list scrolls to the top when this or `query` changes. */
+  scrollResetKey?: string;
+  /** Lets a long press start selection mode. */
+  selection?: ConnectionSelection;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  emptyMessage?: string;
+  onPress(connection: Connection): void;
+}
+
+export const ConnectionList = memo(function ConnectionList({
+  connections,
+  query,
+  scrollResetKey,
+  selection,
+  header,
+  emptyMessage = 'Try a name, a company, a place or a word from your notes.',
+  onPress,
+}: ConnectionListProps) {
+  const listRef = useRef<FlashListRef<Connection>>(null);
+  const nowMs = useNowMs();
+  const toggleConnection = selection && (({ id }: Connection) => selection.toggleId(id));
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, scrollResetKey]);
+
+  return (
+    <RowList
+      ref={listRef}
+      data={connections}
+      // A row's "Today" becomes "Yesterday" at midnight.
+      extraData={nowMs}
+      keyExtractor={(connection) => connection.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<EmptyState icon={SearchX} title="No one found" message={emptyMessage} />}
+      renderItem={({ item }) => (
+        <ConnectionRow
+          connection={item}
+          query={query}
+          isSelected={selection?.selectedIds?.has(item.id)}
+          onPress={toggleConnection && selection.selectedIds ? toggleConnection : onPress}
+          onLongPress={toggleConnection}
+        />
+      )}
+    />
+  );
+});

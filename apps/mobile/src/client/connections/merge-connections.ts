@@ -1,0 +1,56 @@
+import {
+  appendMissingText,
+  applyConnectionMerge,
+  planConnectionMerge,
+  type Connection,
+} from '@wellmet/core';
+import type { AccountContext } from '../account/account-context';
+import type { Collection } from '../storage/collection';
+import { deleteConnections } from './delete-connections';
+import { getTextDraft } from './text-drafts';
+
+/**
+ * Moves everything of `sourceId` to `targetId`, then deletes the source. Every step is idempotent
+ * and the source goes last, so after a crash the merge is offered again and completes.
+ */
+export async function mergeConnections(
+  account: AccountContext,
+  { targetId, sourceId }: { targetId: string; sourceId: string },
+): Promise<void> {
+  const { connections, meetups, reminders, recommendations, places } = account.records;
+  const target = connections.get(targetId);
+  const storedSource = connections.get(sourceId);
+  if (!target || !storedSource) return;
+  const source = includeDrafts(account, storedSource);
+  const plan = planConnectionMerge(target, source);
+
+  const loggedMeetup = meetups.get(plan.meetup.id);
+  await meetups.save({
+    ...(loggedMeetup ?? plan.meetup),
+    note: appendMissingText((loggedMeetup ?? plan.meetup).note, plan.overflowText),
+  });
+
+  function replaceReferences<Value extends { id: string }>(
+    collection: Collection<Value>,
+    field: keyof Value,
+  ) {
+    const ids = collection.getAll().flatMap((value) => (value[field] === sourceId ? value.id : []));
+    return collection.updateMany(ids, (value) => ({ ...value, [field]: targetId }));
+  }
+
+  await replaceReferences(meetups, 'connectionId');
+  await replaceReferences(reminders, 'connectionId');
+  await replaceReferences(recommendations, 'subjectConnectionId');
+  await replaceReferences(recommendations, 'toConnectionId');
+  await replaceReferences(places, 'sharedByConnectionId');
+  await connections.update(targetId, (latest) => applyConnectionMerge(latest, source, plan));
+  await deleteConnections(account, [sourceId]);
+}
+
+/** The source's drafts are deleted with it, so their text joins the merge. */
+function includeDrafts(account: AccountContext, source: Connection): Connection {
+  const notesDraft = getTextDraft(account, source.id, 'notes')?.text ?? '';
+  const metPlaceDraft = getTextDraft(account, source.id, 'metPlace')?.text ?? '';
+  const notes = appendMissingText(appendMissingText(notesDraft, source.notes), metPlaceDraft);
+  return { ...source, notes };
+}
