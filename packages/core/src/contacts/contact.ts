@@ -1,4 +1,7 @@
-import { DEFAULT_CARD_THEME, type CardFields, type Link, type Social } from '../profile';
+import type { Connection } from '../connections/connection';
+import { DEFAULT_CARD_THEME } from '../profile/card-themes';
+import type { CardFields, Link } from '../profile/profile';
+import type { Social } from '../profile/social-networks';
 
 /** A person read from a file or a QR code, before it becomes a connection. */
 export interface Contact {
@@ -17,8 +20,31 @@ export interface Contact {
   metPlace?: string;
 }
 
+/** Accepts a Contact, CardFields or a Profile. */
+export type PartialContact = Pick<Contact, 'displayName'> & Partial<Contact>;
+
 export function toCardFields(contact: Contact): CardFields {
   const { displayName, headline, company, message, links, socials, phones, emails } = contact;
   const themeId = contact.themeId ?? DEFAULT_CARD_THEME.id;
   return { displayName, headline, company, message, themeId, links, socials, phones, emails };
+}
+
+/** Includes the user's private notes and tags. */
+export function convertConnectionToContact(connection: Connection): Contact {
+  const { cardSnapshot: card, tags, notes, metAt, metPlace } = connection;
+  return {
+    displayName: card.displayName,
+    headline: card.headline,
+    company: card.company,
+    message: card.message,
+    themeId: card.themeId,
+    links: card.links,
+    socials: card.socials,
+    phones: card.phones ?? [],
+    emails: card.emails ?? [],
+    tags,
+    notes,
+    metAt,
+    metPlace,
+  };
 }

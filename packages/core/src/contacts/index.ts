@@ -1,1 +1,16 @@
 export * from './contact';
+export {
+  CONTACT_FILE_REFUSALS,
+  MAX_CONTACT_FILE_BYTES,
+  type ContactFileError,
+  type ContactFileResult,
+} from './contact-file-result';
+export { createContactMatcher } from './contact-matcher';
+export { splitDisplayName } from './contact-name';
+export * from './incremental-task';
+export { mergeContact } from './merge-contact';
+export * from './vcard/format-vcard';
+export { parseVCards } from './vcard/parse-vcards';
+export * from './format-connections';
+export * from './parse-contact-file';
+export * from './plan-import';

@@ -1,0 +1,100 @@
+import type { Connection } from '../connections/connection';
+import { parseSocialUrl } from '../profile/social-networks';
+import type { PartialContact } from './contact';
+import { getEmailKey, getPhoneIndexKey, getSocialKey, isSamePhone } from './contact-keys';
+import { areNamesCompatible, getNameKey } from './contact-name';
+
+/** Bounds the cost of a look-up when thousands of people share one number. */
+const MAX_IDS_PER_KEY = 10;
+const SHARED_MAILBOX_PATTERN =
+  /^(admin|contact|enquiries|hello|help|hr|info|mail|office|press|reception|sales|support|team)@/;
+
+/**
+ * Matches by email, phone or profile URL. Colleagues share phone numbers and mailboxes such as
+ * info@, so those also need compatible names. Other links, such as a company's site, never match.
+ */
+export interface ContactMatcher {
+  findMatch(card: PartialContact): Connection | undefined;
+  /** Matches with the same name come first. */
+  findMatches(card: PartialContact): Connection[];
+  /** Indexes a new connection, or a later version of an indexed one. */
+  addConnection(connection: Connection): void;
+}
+
+interface Identifier {
+  key: string;
+  isShared: boolean;
+  phone?: string;
+}
+
+export function createContactMatcher(connections: readonly Connection[]): ContactMatcher {
+  const connectionsById = new Map<string, Connection>();
+  const idsByKey = new Map<string, string[]>();
+
+  function addKey(key: string, id: string) {
+    const ids = idsByKey.get(key);
+    if (!ids) idsByKey.set(key, [id]);
+    else if (ids.length < MAX_IDS_PER_KEY && !ids.includes(id)) ids.push(id);
+  }
+
+  function addConnection(connection: Connection) {
+    connectionsById.set(connection.id, connection);
+    const nameKey = getNameKey(connection.cardSnapshot.displayName);
+    for (const { key } of listIdentifiers(connection.cardSnapshot)) {
+      addKey(key, connection.id);
+      addKey(`${key} ${nameKey}`, connection.id);
+    }
+  }
+
+  function findMatches(card: PartialContact): Connection[] {
+    const identifiers = listIdentifiers(card).filter(({ key }) => idsByKey.has(key));
+    if (identifiers.length === 0) return [];
+    const matches = new Set<Connection>();
+    for (const keySuffix of [` ${getNameKey(card.displayName)}`, '']) {
+      for (const identifier of identifiers) {
+        for (const id of idsByKey.get(identifier.key + keySuffix) ?? []) {
+          const connection = connectionsById.get(id);
+          if (connection && isSamePerson(identifier, card, connection.cardSnapshot)) {
+            matches.add(connection);
+          }
+        }
+      }
+    }
+    return [...matches];
+  }
+
+  connections.forEach(addConnection);
+  return { findMatch: (card) => findMatches(card)[0], findMatches, addConnection };
+}
+
+export function hasIdentifier(card: PartialContact): boolean {
+  return Boolean(card.emails?.length || card.phones?.length || listIdentifiers(card).length);
+}
+
+function listIdentifiers(card: PartialContact): Identifier[] {
+  const { emails = [], phones = [], links = [], socials = [] } = card;
+  const profiles = [...socials, ...links.flatMap((link) => parseSocialUrl(link.url) ?? [])];
+  return [
+    ...emails.map(getEmailKey).map((key) => ({ key, isShared: SHARED_MAILBOX_PATTERN.test(key) })),
+    ...profiles.map((profile) => ({ key: getSocialKey(profile), isShared: false })),
+    ...phones.map((phone) => ({ key: getPhoneIndexKey(phone), isShared: true, phone })),
+  ];
+}
+
+function isSamePerson(identifier: Identifier, card: PartialContact, candidate: PartialContact) {
+  const { isShared, phone } = identifier;
+  if (phone && !candidate.phones?.some((other) => isSamePhone(phone, other))) return false;
+  return !isShared || isSameName(card, candidate);
+}
+
+/** True unless the two cards have names that cannot belong to one person. */
+export function isSameName(first: PartialContact, second: PartialContact): boolean {
+  if (first.displayName === second.displayName || isUnnamed(first) || isUnnamed(second))
+    return true;
+  return areNamesCompatible(first.displayName, second.displayName);
+}
+
+/** A contact without a name is named by its email or phone. */
+function isUnnamed({ displayName, emails = [], phones = [] }: PartialContact): boolean {
+  return displayName === '' || emails.includes(displayName) || phones.includes(displayName);
+}

@@ -1,0 +1,191 @@
+import { MAX_NOTES_LENGTH } from '../connections/connection';
+import { addTags, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../connections/tags';
+import { CARD_THEMES } from '../profile/card-themes';
+import { PROFILE_LIMITS, type Link } from '../profile/profile';
+import type { Contact } from './contact';
+import { parseContactDate, type DateOrder } from './contact-date';
+import { quoteValue, truncateCharacters, type ContactFileResult } from './contact-file-result';
+import { parseEmail, parseLinkUrl, parsePhone } from './contact-values';
+import { parseSocialText } from './social-text';
+
+/** Above the limits of the user's own card, because address books hold more. */
+const MAX_PHONE_OR_EMAIL_COUNT = 30;
+
+const MAX_MET_PLACE_LENGTH = 200;
+/** Google and Android put every contact in this group. */
+const DEFAULT_GROUP_PATTERN = /^my ?contacts$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+
+/** The unchecked text of one row or card. An absent value is an empty string. */
+export interface RawContact {
+  /** True for Wellmet's own export, whose whitespace and tags must not be tidied. */
+  isVerbatim: boolean;
+  name: string;
+  headline: string;
+  company: string;
+  message: string;
+  themeId: string;
+  links: Link[];
+  socials: string[];
+  phones: string[];
+  emails: string[];
+  tags: string[];
+  notes: string;
+  metAt: string;
+  dateOrder?: DateOrder;
+  metPlace: string;
+}
+
+type ReportProblem = (problem: string) => void;
+
+/** Adds the valid part of `raw` to `result`, and an error that names `location` for the rest. */
+export function addRawContact(result: ContactFileResult, location: string, raw: RawContact) {
+  const problems: string[] = [];
+  const contact = validateContact(raw, (problem) => problems.push(problem));
+  if (contact.displayName === '') {
+    const cause = ['It has no name, email, company or phone number.', ...problems].join(' ');
+    addSkippedContact(result, location, cause);
+    return;
+  }
+  result.contacts.push(contact);
+  for (const problem of problems) {
+    const message = `${location} (${contact.displayName}): ${problem}`;
+    result.errors.push({ scope: 'value', message });
+  }
+}
+
+export function addSkippedContact(result: ContactFileResult, location: string, cause: string) {
+  result.errors.push({ scope: 'contact', message: `${location}: ${cause}` });
+}
+
+function validateContact(raw: RawContact, report: ReportProblem): Contact {
+  function readText(text: string, fieldName: string, maxLength: number) {
+    if (text.trim() === '') return undefined;
+    const fullText = raw.isVerbatim ? text : text.trim();
+    const keptText = truncateCharacters(fullText, maxLength);
+    if (keptText === fullText) return fullText;
+    report(`The ${fieldName} is cut to ${maxLength.toLocaleString('en-US')} characters.`);
+    return keptText.trimEnd();
+  }
+
+  function readLine(text: string, fieldName: string, maxLength: number) {
+    return readText(raw.isVerbatim ? text : text.replace(/\s+/g, ' '), fieldName, maxLength);
+  }
+
+  const phones = readPhones(raw.phones, report);
+  const emails = readEmails(raw.emails, report);
+  const company = readLine(raw.company, 'company', PROFILE_LIMITS.companyLength);
+  const name = raw.name.trim() === '' ? (emails[0] ?? company ?? phones[0] ?? '') : raw.name;
+  const tags = (raw.isVerbatim ? raw.tags : removeSystemGroups(raw.tags)).map(
+    (tag) => readLine(tag, 'tag', MAX_TAG_LENGTH) ?? '',
+  );
+  return {
+    displayName: readLine(name, 'name', PROFILE_LIMITS.displayNameLength) ?? '',
+    headline: readLine(raw.headline, 'job title', PROFILE_LIMITS.headlineLength),
+    company,
+    message: readText(raw.message, 'message', PROFILE_LIMITS.messageLength),
+    themeId: CARD_THEMES.find((theme) => theme.id === raw.themeId)?.id,
+    links: readLinks(raw.links, report),
+    socials: readSocials(raw.socials, report),
+    phones,
+    emails,
+    tags: readTags(tags, report),
+    notes: readText(raw.notes, 'note', MAX_NOTES_LENGTH),
+    metAt: readDate(raw.metAt.trim(), raw.dateOrder, report),
+    metPlace: readLine(raw.metPlace, 'place', MAX_MET_PLACE_LENGTH),
+  };
+}
+
+interface ListRules<Value> {
+  parse(text: string, index: number): Value | undefined;
+  /** Completes a sentence that starts with the rejected text. */
+  describeInvalid(text: string): string;
+  maxCount: number;
+  pluralName: string;
+}
+
+function readList<Value>(texts: string[], report: ReportProblem, rules: ListRules<Value>) {
+  const values: Value[] = [];
+  texts.forEach((untrimmedText, index) => {
+    const text = untrimmedText.trim();
+    if (text === '') return;
+    const value = rules.parse(text, index);
+    if (value === undefined) report(`${quoteValue(text)} ${rules.describeInvalid(text)}`);
+    else if (values.length < rules.maxCount) values.push(value);
+    else report(describeExcess(text, rules.maxCount, rules.pluralName));
+  });
+  return values;
+}
+
+export function describeExcess(text: string, maxCount: number, pluralName: string): string {
+  return `${quoteValue(text)} is over the limit of ${maxCount} ${pluralName}.`;
+}
+
+function readPhones(texts: string[], report: ReportProblem) {
+  return readList(texts, report, {
+    parse: parsePhone,
+    describeInvalid: (text) =>
+      SCIENTIFIC_NOTATION_PATTERN.test(text)
+        ? 'is a phone number that a spreadsheet rounded. Format its column as text.'
+        : 'isn’t a phone number.',
+    maxCount: MAX_PHONE_OR_EMAIL_COUNT,
+    pluralName: 'phone numbers',
+  });
+}
+
+function readEmails(texts: string[], report: ReportProblem) {
+  return readList(texts, report, {
+    parse: parseEmail,
+    describeInvalid: () => 'isn’t an email address.',
+    maxCount: MAX_PHONE_OR_EMAIL_COUNT,
+    pluralName: 'email addresses',
+  });
+}
+
+function readLinks(links: Link[], report: ReportProblem) {
+  const urls = links.map((link) => link.url);
+  return readList(urls, report, {
+    parse(text, index) {
+      const url = parseLinkUrl(text);
+      const label = truncateCharacters(links[index]?.label ?? '', PROFILE_LIMITS.linkLabelLength);
+      return url === undefined ? undefined : { label, url };
+    },
+    describeInvalid: () => 'isn’t a web address.',
+    maxCount: PROFILE_LIMITS.linkCount,
+    pluralName: 'links',
+  });
+}
+
+function readSocials(texts: string[], report: ReportProblem) {
+  return readList(texts, report, {
+    parse: parseSocialText,
+    describeInvalid: () => 'isn’t a social profile.',
+    maxCount: PROFILE_LIMITS.socialCount,
+    pluralName: 'social profiles',
+  });
+}
+
+function readTags(texts: string[], report: ReportProblem): string[] {
+  const { tags, rejectedTags } = addTags([], texts);
+  for (const tag of rejectedTags) report(describeExcess(tag, MAX_TAG_COUNT, 'tags'));
+  return tags;
+}
+
+/** Google marks its own groups with "* ", as in "* starred". */
+function removeSystemGroups(tags: string[]): string[] {
+  return tags
+    .map((tag) => tag.trim().replace(/^\* /, ''))
+    .filter((tag) => !DEFAULT_GROUP_PATTERN.test(tag));
+}
+
+function readDate(text: string, order: DateOrder | undefined, report: ReportProblem) {
+  if (text === '') return undefined;
+  const date = parseContactDate(text, order);
+  if (date.status === 'valid') return date.dateTime;
+  const cause =
+    date.status === 'ambiguous'
+      ? 'is ambiguous: the day or the month could come first'
+      : 'can’t be read';
+  report(`The date ${quoteValue(text)} ${cause}. Write it like 2024-03-25.`);
+  return undefined;
+}
