@@ -1,2 +1,3 @@
-// SCAFFOLD
-export {};
+export * from './compute-insights';
+export * from './follow-ups';
+export * from './heatmap';
