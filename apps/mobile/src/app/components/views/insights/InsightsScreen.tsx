@@ -1,6 +1,93 @@
-// SCAFFOLD
+import { computeInsights, type Connection } from '@wellmet/core';
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { setFollowUpMuted } from '../../../../client/reminders/nudge-settings';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useNowMs } from '../../../hooks/use-now-ms';
+import { useRecords } from '../../../hooks/use-records';
+import type { ScreenProps } from '../../../navigation/route-params';
+import { useAccount } from '../../../providers/contexts';
+import { useToast } from '../../../providers/ToastProvider';
+import { spacing } from '../../../theme';
+import { RowList } from '../../ui/layout/RowList';
 import { Screen } from '../../ui/layout/Screen';
+import { useProGate } from '../billing/use-pro-gate';
+import { MeetupDialog } from '../connections/MeetupDialog';
+import { useVisibleConnections } from '../connections/use-visible-connections';
+import { useOpenReminders } from '../reminders/use-open-reminders';
+import { ActivityCard } from './ActivityCard';
+import { FollowUpHeader } from './FollowUpHeader';
+import { FollowUpRow } from './FollowUpRow';
+import { TopTagsCard } from './TopTagsCard';
 
-export function InsightsScreen() {
-  return <Screen title="Insights">{null}</Screen>;
+export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
+  const account = useAccount();
+  const runWithPro = useProGate();
+  const showToast = useToast();
+  const connections = useVisibleConnections();
+  const meetups = useRecords('meetups');
+  const nowMs = useNowMs();
+  const remindedIds = new Set(useOpenReminders().map(({ connection }) => connection.id));
+  const [isShowingMuted, setIsShowingMuted] = useState(false);
+  const [meetupConnectionId, setMeetupConnectionId] = useState<string>();
+  const { heatmapWeeks, topTags, followUps, mutedFollowUps } = useMemo(
+    () => computeInsights(connections, meetups, nowMs),
+    [connections, meetups, nowMs],
+  );
+
+  const unmute = useAsyncAction(async ({ id }: Connection) => {
+    await setFollowUpMuted(account, id, false);
+    if (mutedFollowUps.length <= 1) setIsShowingMuted(false);
+  });
+  const mute = useAsyncAction(async (connection: Connection) => {
+    await setFollowUpMuted(account, connection.id, true);
+    showToast({
+      message: `Muted ${connection.cardSnapshot.displayName}.`,
+      action: { label: 'Undo', onPress: () => unmute.run(connection) },
+    });
+  });
+
+  function openReminderEditor({ id }: Connection) {
+    runWithPro('reminders', () => navigation.navigate('ReminderEditor', { connectionIds: [id] }));
+  }
+
+  return (
+    <Screen title="Insights" isScrollable={false}>
+      <RowList
+        data={isShowingMuted ? mutedFollowUps : followUps}
+        keyExtractor={({ id }) => id}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ActivityCard weeks={heatmapWeeks} nowMs={nowMs} />
+            <TopTagsCard topTags={topTags} />
+            <FollowUpHeader
+              followUpCount={followUps.length}
+              mutedCount={mutedFollowUps.length}
+              isShowingMuted={isShowingMuted}
+              onToggleMuted={() => setIsShowingMuted(!isShowingMuted)}
+            />
+          </View>
+        }
+        renderItem={({ item: connection }) => (
+          <FollowUpRow
+            connection={connection}
+            hasReminder={remindedIds.has(connection.id)}
+            nowMs={nowMs}
+            onOpen={() => navigation.navigate('ConnectionDetail', { connectionId: connection.id })}
+            onLogMeetup={() => setMeetupConnectionId(connection.id)}
+            onRemind={() => openReminderEditor(connection)}
+            onToggleMute={() => (connection.isFollowUpMuted ? unmute : mute).run(connection)}
+          />
+        )}
+      />
+      {meetupConnectionId !== undefined && (
+        <MeetupDialog
+          connectionId={meetupConnectionId}
+          onClose={() => setMeetupConnectionId(undefined)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.md, paddingBottom: spacing.md } });

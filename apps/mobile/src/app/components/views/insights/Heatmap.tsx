@@ -1,0 +1,115 @@
+import { getHeatmapBucket, HEATMAP_BUCKETS, type HeatmapDay } from '@wellmet/core';
+import { format } from 'date-fns/format';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { formatDate } from '../../../formatting/dates';
+import { useCardTheme } from '../../../providers/contexts';
+import { colors, spacing, textVariants } from '../../../theme';
+import { getHeatmapColors } from '../../../theme/heatmap-colors';
+import { AppText } from '../../ui/elements/AppText';
+import { describeActivity } from './describe-activity';
+
+const CELL_RADIUS = 2;
+/** The width of a month's label. */
+const LABEL_WEEK_COUNT = 3;
+
+interface HeatmapProps {
+  weeks: readonly HeatmapDay[][];
+  selectedDay: HeatmapDay | undefined;
+  nowMs: number;
+  onSelectDay(day: HeatmapDay): void;
+}
+
+export function Heatmap({ weeks, selectedDay, nowMs, onSelectDay }: HeatmapProps) {
+  const bucketColors = getHeatmapColors(useCardTheme().accent);
+
+  function renderDay(day: HeatmapDay) {
+    const bucket = getHeatmapBucket(day);
+    return (
+      <Pressable
+        key={day.startMs}
+        role="button"
+        aria-label={`${formatDate(day.startMs)}: ${describeActivity([day])}`}
+        // Otherwise a screen reader would stop at up to 182 empty days.
+        aria-hidden={bucket === '0'}
+        onPress={() => onSelectDay(day)}
+        style={styles.cell}
+      >
+        <View style={[styles.fill, { backgroundColor: bucketColors[bucket] }]} />
+        {day === selectedDay && <View style={styles.selectionRing} />}
+      </Pressable>
+    );
+  }
+
+  return (
+    <View style={styles.heatmap}>
+      <MonthLabels weeks={weeks} nowMs={nowMs} />
+      <View style={styles.grid}>
+        {weeks.map((days, weekIndex) => (
+          <View key={weekIndex} style={styles.week}>
+            {days.filter((day) => day.startMs <= nowMs).map(renderDay)}
+          </View>
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {HEATMAP_BUCKETS.map((bucket) => (
+          <View key={bucket} style={styles.legendEntry}>
+            <View style={[styles.swatch, { backgroundColor: bucketColors[bucket] }]} />
+            <AppText variant="caption" tone="muted">
+              {bucket}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Each label starts at the week that holds the first of its month, or as near as it fits. */
+function MonthLabels({ weeks, nowMs }: Pick<HeatmapProps, 'weeks' | 'nowMs'>) {
+  return (
+    <View style={styles.months}>
+      {weeks.map((days, weekIndex) => {
+        const firstDay = days.find(({ startMs }) => new Date(startMs).getDate() === 1);
+        if (!firstDay || firstDay.startMs > nowMs) return null;
+        const columnIndex = Math.min(weekIndex, weeks.length - LABEL_WEEK_COUNT);
+        return (
+          <AppText
+            key={weekIndex}
+            variant="caption"
+            tone="muted"
+            allowFontScaling={false}
+            style={[styles.month, { left: `${(100 * columnIndex) / weeks.length}%` }]}
+          >
+            {format(firstDay.startMs, 'MMM')}
+          </AppText>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heatmap: { gap: spacing.xs },
+  months: { height: textVariants.caption.lineHeight },
+  month: { position: 'absolute' },
+  grid: { flexDirection: 'row' },
+  week: { flex: 1 },
+  cell: { aspectRatio: 0.75, padding: 1 },
+  fill: { flex: 1, borderRadius: CELL_RADIUS },
+  selectionRing: {
+    position: 'absolute',
+    inset: -1.5,
+    borderRadius: 2 * CELL_RADIUS,
+    borderWidth: 1.5,
+    borderColor: colors.light,
+  },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    marginTop: spacing.xs,
+  },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  swatch: { width: 10, height: 10, borderRadius: CELL_RADIUS },
+});
