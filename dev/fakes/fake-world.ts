@@ -2,6 +2,7 @@ import type { Clock } from '@wellmet/mobile/src/client/services/clock';
 import { createRadio, type Radio } from '../radio/radio';
 import { createFakeBillingServer } from './fake-billing-server';
 import type { FakeServerEnvironment } from './fake-environment';
+import { createFakePushServer } from './fake-push';
 import { createFakeRecordServer } from './fake-record-server';
 import { createFakeReportServer } from './fake-report-server';
 import { createFakeRoomServer } from './fake-room-server';
@@ -12,6 +13,7 @@ function createFakeServer(clock: Clock) {
   return {
     ...environment,
     billing: createFakeBillingServer(environment),
+    push: createFakePushServer(environment),
     records: createFakeRecordServer(environment),
     reports: createFakeReportServer(environment),
     rooms: createFakeRoomServer(environment),

@@ -1,7 +1,11 @@
 import { createVerifyPurchases } from '@wellmet/functions/src/billing/verify-purchases';
+import { createSendNudge } from '@wellmet/functions/src/nudges/send-nudge';
 import { initializeApp } from 'firebase-admin/app';
 import testCertificates from '../billing/test-certificates.json';
+import { loggingPushTransport } from '../fakes/logging-push-transport';
 
 initializeApp();
 
 export const verifyPurchases = createVerifyPurchases(testCertificates.root);
+export const sendNudge = createSendNudge(loggingPushTransport);
+export { downloadWalletPass, invite, issueWalletPass } from './sharing';

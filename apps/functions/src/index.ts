@@ -1,7 +1,12 @@
 import { initializeApp } from 'firebase-admin/app';
 import { APPLE_ROOT_CERTIFICATE } from './billing/apple-root-certificate';
 import { createVerifyPurchases } from './billing/verify-purchases';
+import { unavailablePushTransport } from './nudges/push-transport';
+import { createSendNudge } from './nudges/send-nudge';
 
 initializeApp();
 
 export const verifyPurchases = createVerifyPurchases(APPLE_ROOT_CERTIFICATE);
+export const sendNudge = createSendNudge(unavailablePushTransport);
+export { invite } from './invite/invite';
+export { downloadWalletPass, issueWalletPass } from './wallet/wallet';

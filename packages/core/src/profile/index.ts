@@ -4,5 +4,6 @@ export * from './initials';
 export * from './photo-formats';
 export * from './profile';
 export * from './profile-form';
+export * from './profile-limits';
 export * from './social-networks';
 export * from './web-url';

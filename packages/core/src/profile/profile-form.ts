@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { countCharacters, countUtf8Bytes } from '../common';
 import { DEFAULT_CARD_THEME } from './card-themes';
 import { isEmailAddress, isPhoneNumber } from './contact-fields';
-import { PROFILE_LIMITS, type CardFields } from './profile';
+import type { CardFields } from './profile';
+import { PROFILE_LIMITS } from './profile-limits';
 import { normalizeSocialHandle } from './social-networks';
 import { normalizeWebUrl } from './web-url';
 

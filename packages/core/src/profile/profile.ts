@@ -1,20 +1,8 @@
 import { z } from 'zod';
 import { countCharacters, countUtf8Bytes, dateTimeSchema } from '../common';
 import { isEmailAddress, isPhoneNumber } from './contact-fields';
+import { PROFILE_LIMITS } from './profile-limits';
 import { isWebUrl } from './web-url';
-
-export const PROFILE_LIMITS = {
-  displayNameLength: 50,
-  headlineLength: 100,
-  companyLength: 100,
-  messageLength: 500,
-  linkLabelLength: 50,
-  linkCount: 10,
-  socialCount: 10,
-  phoneCount: 5,
-  emailCount: 5,
-  jsonBytes: 4_096,
-} as const;
 
 export const linkSchema = z.looseObject({ label: z.string(), url: z.string() });
 export type Link = z.infer<typeof linkSchema>;

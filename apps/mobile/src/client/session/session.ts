@@ -2,6 +2,7 @@ import { CodedError, getErrorCode } from '@wellmet/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { startAccount, type Account } from '../account/account';
 import { loadAccountContext } from '../account/account-context';
+import { clearNotifications } from '../reminders/clear-notifications';
 import type { SignInProvider } from '../services/platform-sign-in';
 import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/subscription';
@@ -85,7 +86,7 @@ export function createSession(services: Services): Session {
     async signOut() {
       await deleteStoredSession(services.keyValueStorage);
       closeAccount('signedOut');
-      await services.auth.signOut();
+      await Promise.all([clearNotifications(services), services.auth.signOut()]);
     },
   };
 }
