@@ -1,6 +1,6 @@
 import { countCharacters } from '../common';
+import { formatSocialText } from '../contacts/social-text';
 import type { Profile } from '../profile/profile';
-import { getSocialUrl } from '../profile/social-networks';
 import { MAX_NOTES_LENGTH, type Connection } from './connection';
 import type { Meetup } from './meetup';
 import { appendMissingText } from './merge-text';
@@ -23,7 +23,7 @@ function listCardDetails(card: Profile): string[] {
     card.message ?? '',
     ...(card.emails ?? []),
     ...(card.phones ?? []),
-    ...card.socials.map((social) => getSocialUrl(social) ?? `${social.network}: ${social.handle}`),
+    ...card.socials.map(formatSocialText),
     ...card.links.map(({ label, url }) => (label ? `${label}: ${url}` : url)),
   ].filter(Boolean);
 }

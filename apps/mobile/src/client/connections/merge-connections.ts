@@ -9,18 +9,26 @@ import type { Collection } from '../storage/collection';
 import { deleteConnections } from './delete-connections';
 import { getTextDraft } from './text-drafts';
 
+export interface MergePair {
+  /** The person with the app, who remains. */
+  targetId: string;
+  /** The card saved without the app. */
+  sourceId: string;
+}
+
 /**
  * Moves everything of `sourceId` to `targetId`, then deletes the source. Every step is idempotent
  * and the source goes last, so after a crash the merge is offered again and completes.
+ * `hasOverflow` means that notes or tags over the limits went into a meetup's note.
  */
 export async function mergeConnections(
   account: AccountContext,
-  { targetId, sourceId }: { targetId: string; sourceId: string },
-): Promise<void> {
+  { targetId, sourceId }: MergePair,
+): Promise<{ hasOverflow: boolean }> {
   const { connections, meetups, reminders, recommendations, places } = account.records;
   const target = connections.get(targetId);
   const storedSource = connections.get(sourceId);
-  if (!target || !storedSource) return;
+  if (!target || !storedSource) return { hasOverflow: false };
   const source = includeDrafts(account, storedSource);
   const plan = planConnectionMerge(target, source);
 
@@ -45,6 +53,7 @@ export async function mergeConnections(
   await replaceReferences(places, 'sharedByConnectionId');
   await connections.update(targetId, (latest) => applyConnectionMerge(latest, source, plan));
   await deleteConnections(account, [sourceId]);
+  return { hasOverflow: plan.overflowText !== '' };
 }
 
 /** The source's drafts are deleted with it, so their text joins the merge. */

@@ -40,6 +40,12 @@ export function hasUnsavedText({ status }: TextAutosaveState): boolean {
   return status === 'pending' || status === 'failed';
 }
 
+/** Resolves with false when any write fails. */
+export async function flushAutosaves(autosaves: readonly TextAutosave[]): Promise<boolean> {
+  const results = await Promise.all(autosaves.map((autosave) => autosave.flush()));
+  return results.every(Boolean);
+}
+
 export function createTextAutosave(
   account: AccountContext,
   connectionId: string,

@@ -1,6 +1,10 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
-import { hasUnsavedText, type TextAutosave } from '../../../../client/connections/text-autosave';
+import {
+  flushAutosaves,
+  hasUnsavedText,
+  type TextAutosave,
+} from '../../../../client/connections/text-autosave';
 import { useConfirm } from '../../../providers/ConfirmProvider';
 
 /**
@@ -19,8 +23,7 @@ export function AutosaveGuard({ autosaves }: { autosaves: readonly TextAutosave[
   );
 
   usePreventRemove(isUnsaved, async ({ data }) => {
-    const results = await Promise.all(autosaves.map((autosave) => autosave.flush()));
-    if (results.includes(false)) {
+    if (!(await flushAutosaves(autosaves))) {
       const isDiscarded = await requestConfirmation({
         title: 'Leave without saving?',
         message: 'What you typed couldn’t be saved. Free up some space on your phone to keep it.',

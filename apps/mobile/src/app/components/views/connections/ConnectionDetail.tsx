@@ -26,6 +26,7 @@ import { AutosaveField } from './AutosaveField';
 import { AutosaveGuard } from './AutosaveGuard';
 import { FollowUpPrompt } from './FollowUpPrompt';
 import { MeetupsSection } from './MeetupsSection';
+import { MergeOffer } from './MergeOffer';
 import { NotesField } from './NotesField';
 import { TagsSection } from './TagsSection';
 import { useTextAutosave } from './use-text-autosave';
@@ -43,6 +44,7 @@ export function ConnectionDetail({ connection, isNewExchange, onDelete }: Connec
   const { clock } = useServices();
   const notesAutosave = useTextAutosave(connectionId, 'notes');
   const metPlaceAutosave = useTextAutosave(connectionId, 'metPlace');
+  const autosaves = [notesAutosave, metPlaceAutosave];
   const notesInputRef = useRef<TextInput>(null);
   const [followUpEntry, setFollowUpEntry] = useState<CardEntry>();
   const [hasNoteShortcut, setHasNoteShortcut] = useState(
@@ -77,8 +79,9 @@ export function ConnectionDetail({ connection, isNewExchange, onDelete }: Connec
       headerRight={editButton}
       footer={followUpPrompt ?? noteShortcut}
     >
-      <AutosaveGuard autosaves={[notesAutosave, metPlaceAutosave]} />
+      <AutosaveGuard autosaves={autosaves} />
       <CardChangedNotice connection={connection} />
+      <MergeOffer connection={connection} autosaves={autosaves} />
       <CardArrival isAnimated={isNewExchange}>
         <ProfileCard
           card={card}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, type Connection } from '@wellmet/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CONNECTION_SORT_ORDER } from '../../../../client/connections/sort-order';
 import { useLocalValue } from '../../../hooks/use-records';
@@ -23,7 +23,8 @@ import { useVisibleConnections } from './use-visible-connections';
 
 export function ConnectionsScreen() {
   const navigation = useNavigation();
-  const connections = useVisibleConnections();
+  // Deferred, so that typing a note on the screen above never waits for this list to be sorted.
+  const connections = useDeferredValue(useVisibleConnections());
   const sortOrder = useLocalValue(CONNECTION_SORT_ORDER);
   const [filter, setFilter] = useState<ConnectionFilter>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);

@@ -1,4 +1,4 @@
-import { indexConnections, searchConnections, type Connection } from '@wellmet/core';
+import { createConnectionSearch, indexConnections, type Connection } from '@wellmet/core';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { processInBatches } from '../../../../client/connections/process-in-batches';
 import { useServices } from '../../../providers/contexts';
@@ -12,10 +12,8 @@ export function useConnectionSearch(connections: readonly Connection[]) {
   const [query, setQuery] = useState('');
   // The field shows a keystroke first; the rows follow in a render that the next one can interrupt.
   const resultsQuery = useDeferredValue(query);
-  const results = useMemo(
-    () => searchConnections(connections, resultsQuery),
-    [connections, resultsQuery],
-  );
+  const getMatches = useMemo(() => createConnectionSearch(connections), [connections]);
+  const results = useMemo(() => getMatches(resultsQuery), [getMatches, resultsQuery]);
 
   useEffect(() => processInBatches(clock, connections, indexConnections), [clock, connections]);
 
