@@ -4,7 +4,7 @@ import {
   parseJson,
   type StoredRecord,
 } from '@wellmet/core';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createSerialQueue } from '../async/serial-queue';
 import type { StorageEntry } from '../services/key-value-storage';
@@ -122,12 +122,13 @@ function parseRecords<Value>(
   keyPrefix: string,
   valueSchema: z.ZodType<Value>,
 ) {
-  const recordSchema = createStoredRecordSchema(valueSchema);
+  /** Compiled on first use, so that an empty collection adds nothing to the launch time. */
+  let recordSchema: z.ZodType<StoredRecord<Value>> | undefined;
   const loadedRecords = new Map<string, StoredRecord<Value>>();
   const unreadableTextById = new Map<string, string>();
-  for (const [key, text] of entries) {
-    if (!key.startsWith(keyPrefix)) continue;
+  for (const [key, text] of entries.filter((entry) => entry[0].startsWith(keyPrefix))) {
     const id = key.slice(keyPrefix.length);
+    recordSchema ??= z.compile(createStoredRecordSchema(valueSchema));
     const result = recordSchema.safeParse(parseJson(text));
     if (result.success) loadedRecords.set(id, result.data);
     else unreadableTextById.set(id, text);
