@@ -8,7 +8,6 @@ export const walletPassRequestSchema = z.object({
   inviteLink: z.string().max(MAX_QR_BYTES),
 });
 export type WalletPassRequest = z.infer<typeof walletPassRequestSchema>;
-export type WalletProvider = WalletPassRequest['wallet'];
 
 /** `url` downloads a .pkpass file, or saves the pass to Google Wallet. */
 export const walletPassResponseSchema = z.object({ url: z.string().refine(isWebUrl) });

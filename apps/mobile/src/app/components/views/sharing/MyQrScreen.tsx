@@ -1,13 +1,17 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { LAST_QR_MODE, type QrMode } from '../../../../client/sharing/sharing-preferences';
+import { useIsOnline } from '../../../hooks/use-is-online';
 import { useLocalValue } from '../../../hooks/use-records';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
+import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Screen } from '../../ui/layout/Screen';
 import { ExchangeCodePanel } from '../exchange/ExchangeCodePanel';
+import { CardCodePanel } from './CardCodePanel';
 
 const MODE_OPTIONS = [
   { value: 'exchange', label: 'Swap' },
@@ -18,6 +22,7 @@ const MODE_OPTIONS = [
 export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { localValues } = useAccount();
+  const isOnline = useIsOnline();
   const lastMode = useLocalValue(LAST_QR_MODE);
   const mode = route.params?.mode ?? lastMode;
 
@@ -39,7 +44,15 @@ export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
       }
     >
       <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={selectMode} />
-      {mode === 'exchange' && <ExchangeCodePanel />}
+      {mode === 'invite' && !isOnline && (
+        <Button
+          variant="secondary"
+          icon={WifiOff}
+          label="No signal? Use Contact"
+          onPress={() => selectMode('vcard')}
+        />
+      )}
+      {mode === 'exchange' ? <ExchangeCodePanel /> : <CardCodePanel mode={mode} />}
     </Screen>
   );
 }

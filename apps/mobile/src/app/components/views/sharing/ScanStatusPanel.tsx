@@ -1,3 +1,5 @@
+import { parseWebUrl } from '@wellmet/core';
+import Link from 'lucide-react-native/icons/link';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
@@ -20,15 +22,20 @@ const FAILURE_TEXTS = {
   },
 };
 
-export function ScanStatusPanel({ status }: { status: ScanStatus | undefined }) {
+interface ScanStatusPanelProps {
+  status: ScanStatus | undefined;
+  onSaveLink(url: string): void;
+}
+
+export function ScanStatusPanel(props: ScanStatusPanelProps) {
   return (
     <View style={styles.panel}>
-      <ScanStatusContent status={status} />
+      <ScanStatusContent {...props} />
     </View>
   );
 }
 
-function ScanStatusContent({ status }: { status: ScanStatus | undefined }) {
+function ScanStatusContent({ status, onSaveLink }: ScanStatusPanelProps) {
   if (!status) {
     return (
       <>
@@ -39,6 +46,15 @@ function ScanStatusContent({ status }: { status: ScanStatus | undefined }) {
           Any Wellmet code, a contact card, or a profile like LinkedIn.
         </AppText>
       </>
+    );
+  }
+  if (status.type === 'webLink') {
+    return (
+      <Banner
+        icon={Link}
+        title={`A link to ${parseWebUrl(status.url)?.host}`}
+        action={{ label: 'Save as a connection', onPress: () => onSaveLink(status.url) }}
+      />
     );
   }
   if (status.type !== 'progress') return <Banner tone="warning" {...FAILURE_TEXTS[status.type]} />;

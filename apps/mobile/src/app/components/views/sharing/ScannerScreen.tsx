@@ -1,4 +1,5 @@
 import { StackActions } from '@react-navigation/native';
+import { createLinkPayload } from '@wellmet/core';
 import { selectionAsync } from 'expo-haptics';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { QR_ROUTES } from '../../../navigation/qr-routes';
@@ -10,7 +11,7 @@ import { ScanStatusPanel } from './ScanStatusPanel';
 import { useCodeReader } from './use-code-reader';
 
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
-  const { status, readCode } = useCodeReader((payload) => {
+  const { status, readCode, acceptPayload } = useCodeReader((payload) => {
     void selectionAsync();
     navigation.dispatch(StackActions.replace(QR_ROUTES[payload.type], { payload }));
   });
@@ -23,7 +24,10 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
       }
     >
       <CameraScanner onScan={readCode} />
-      <ScanStatusPanel status={status} />
+      <ScanStatusPanel
+        status={status}
+        onSaveLink={(url) => acceptPayload(createLinkPayload(url))}
+      />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import {
   createQrPartAssembler,
+  isWebUrl,
   parseQrPayload,
   type QrPartProgress,
   type QrPayload,
@@ -11,7 +12,10 @@ import { useServices } from '../../../providers/contexts';
 const STATUS_DURATION_MS = 5_000;
 
 export type RoutedPayload = Extract<QrPayload, { type: keyof typeof QR_ROUTES }>;
-export type ScanStatus = QrPartProgress | { type: 'unknown' | 'damaged' | 'newerVersion' };
+export type ScanStatus =
+  | QrPartProgress
+  | { type: 'webLink'; url: string }
+  | { type: 'unknown' | 'damaged' | 'newerVersion' };
 
 /** Turns the camera's repeated scans into one `onPayload` call, and a status until then. */
 export function useCodeReader(onPayload: (payload: RoutedPayload) => void) {
@@ -20,27 +24,33 @@ export function useCodeReader(onPayload: (payload: RoutedPayload) => void) {
   const [status, setStatus] = useState<ScanStatus>();
   const isFinishedRef = useRef(false);
 
-  // Each scan sets a new object, so a status lasts while its code is in view.
-  useEffect(
-    () => status && clock.scheduleTimeout(() => setStatus(undefined), STATUS_DURATION_MS),
-    [clock, status],
-  );
+  // Each scan sets a new object, so a status lasts while its code is in view. A web link's status
+  // has a button, so it stays until the next scan.
+  useEffect(() => {
+    if (!status || status.type === 'webLink') return;
+    return clock.scheduleTimeout(() => setStatus(undefined), STATUS_DURATION_MS);
+  }, [clock, status]);
+
+  function acceptPayload(payload: RoutedPayload) {
+    if (isFinishedRef.current) return;
+    isFinishedRef.current = true;
+    onPayload(payload);
+  }
 
   function readCode(text: string) {
-    if (isFinishedRef.current) return;
     const payload = parseQrPayload(text);
     const result = payload.type === 'part' ? assembler.addPart(payload) : payload;
     switch (result.type) {
-      case 'progress':
       case 'unknown':
+        return setStatus(isWebUrl(text) ? { type: 'webLink', url: text } : result);
+      case 'progress':
       case 'damaged':
       case 'newerVersion':
         return setStatus(result);
       default:
-        isFinishedRef.current = true;
-        return onPayload(result);
+        return acceptPayload(result);
     }
   }
 
-  return { status, readCode };
+  return { status, readCode, acceptPayload };
 }
