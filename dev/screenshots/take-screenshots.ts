@@ -29,17 +29,26 @@ async function runScenario(
   const preview = await openPreview(browser, { phoneCount: scenario.phoneCount, ...size });
   let screenshotCount = 0;
 
-  async function capture(phone: PhoneDriver, name: string) {
+  function createScreenshotPath(name: string) {
     screenshotCount += 1;
+    return path.join(outputDirectory, `${String(screenshotCount).padStart(2, '0')}-${name}.png`);
+  }
+
+  async function capture(phone: PhoneDriver, name: string) {
     await preview.page.waitForTimeout(TRANSITION_WAIT_MS);
     const frameElement = await phone.frame.frameElement();
-    await frameElement.screenshot({
-      path: path.join(outputDirectory, `${String(screenshotCount).padStart(2, '0')}-${name}.png`),
-    });
+    await frameElement.screenshot({ path: createScreenshotPath(name) });
+  }
+
+  async function captureWebPage(url: string, name: string) {
+    const page = await browser.newPage({ viewport: size });
+    await page.goto(url);
+    await page.screenshot({ path: createScreenshotPath(name), fullPage: true });
+    await page.close();
   }
 
   try {
-    await scenario.run({ ...preview, capture });
+    await scenario.run({ ...preview, capture, captureWebPage });
     if (preview.pageErrors[0]) throw preview.pageErrors[0];
     console.log(
       `${path.relative(ROOT_DIRECTORY, outputDirectory)}: ${screenshotCount} screenshots`,
