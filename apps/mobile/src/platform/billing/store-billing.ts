@@ -1,11 +1,13 @@
-// SCAFFOLD
-import type { CloudFunctions } from '../../client/services/cloud-functions';
-import type { FirebaseClients } from '../firebase/firebase-clients';
+import { Platform } from 'react-native';
+import { requireStorePurchases } from '../../../modules/store-purchases';
 import type { Billing } from '../../client/services/billing';
+import type { CloudFunctions } from '../../client/services/cloud-functions';
+import { createAppStoreBilling } from './app-store-billing';
+import { createReadOnlyBilling } from './read-only-billing';
 
-export function createStoreBilling(
-  _firebase: FirebaseClients,
-  _cloudFunctions: CloudFunctions,
-): Billing {
-  return {} as Billing;
+/** Google Play sells only through its billing library, which the app does not include. */
+export function createStoreBilling(cloudFunctions: CloudFunctions): Billing {
+  return Platform.OS === 'ios'
+    ? createAppStoreBilling(requireStorePurchases(), cloudFunctions)
+    : createReadOnlyBilling(cloudFunctions);
 }
