@@ -1,0 +1,21 @@
+import { formatCount, type PlanId, type SubscriptionPlan } from '@wellmet/core';
+
+export const PLAN_NAMES: Record<PlanId, string> = { yearly: 'Yearly', monthly: 'Monthly' };
+const PERIOD_NAMES: Record<PlanId, string> = { yearly: 'year', monthly: 'month' };
+
+/** "$39.99 a year" */
+export function formatPlanPrice({ id, displayPrice }: SubscriptionPlan): string {
+  return `${displayPrice} a ${PERIOD_NAMES[id]}`;
+}
+
+export function formatPurchaseLabel({ id, freeTrial }: SubscriptionPlan): string {
+  return freeTrial
+    ? `Start ${freeTrial.count}-${freeTrial.unit} free trial`
+    : `Subscribe ${PLAN_NAMES[id].toLowerCase()}`;
+}
+
+export function formatRenewalTerms(plan: SubscriptionPlan): string {
+  const { freeTrial } = plan;
+  const trialText = freeTrial ? `${formatCount(freeTrial.count, freeTrial.unit)} free, then ` : '';
+  return `${trialText}${formatPlanPrice(plan)}. Renews automatically until you cancel.`;
+}
