@@ -1,2 +1,11 @@
-export * from './identity';
+export * from './card-changes';
 export * from './exchange-payload';
+export * from './framing';
+export * from './identity';
+export * from './message-codec';
+export * from './messages';
+export * from './peer-grid';
+export { computePhotoId, isAcceptablePeerPhoto } from './peer-photo';
+export * from './protocol-error';
+export * from './secure-channel';
+export { createAdvertisementId, createExchangeNonce, peerUserIdSchema } from './wire-fields';

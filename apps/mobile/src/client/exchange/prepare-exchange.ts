@@ -1,0 +1,125 @@
+import { CodedError, MINUTE_MS, NearbyProtocolError, type ExchangePayload } from '@wellmet/core';
+import { awaitWithTimeout, waitForDelay } from '../async/timeout';
+import { isLinkError, type MessageSession } from '../nearby/message-session';
+import { openPeerSession } from '../nearby/open-peer-session';
+import type { Clock } from '../services/clock';
+import type { ExchangeContext } from './exchange-context';
+import { requestExchange } from './request-exchange';
+import type { ExchangeResult } from './save-exchanged-card';
+import { initiateHandshake, type CompletedHandshake } from './secure-session';
+
+/** A link that waits for the scan occupies one of the issuer's 7. A later scan reconnects. */
+export const PREPARED_LINK_TIMEOUT_MS = MINUTE_MS;
+const EXCHANGE_TIMEOUT_MS = 15_000;
+const RETRY_DELAY_MS = 100;
+
+/** An exchange with one person that waits for the scan of their code. */
+export interface PreparedExchange {
+  /**
+   * Swaps cards, and reconnects after a link error for up to 15 s. It can be called again after a
+   * rejection. Rejects with a NearbyProtocolError, or with the code `timeout`, `cancelled`,
+   * `peerBlocked`, `cardRefused`, `storageFailed` or `peerStorageFailed`.
+   */
+  confirmExchange(payload: ExchangePayload): Promise<ExchangeResult>;
+  /** Always call this when done. The photos of a successful exchange continue. */
+  close(): void;
+}
+
+/** A link that is being opened. Aborting `controller` closes it and every later retry. */
+interface LinkAttempt {
+  controller: AbortController;
+  handshake: Promise<CompletedHandshake>;
+}
+
+/** Connects and completes the handshake while the user aims the camera. */
+export function prepareExchange(context: ExchangeContext, peerUserId: string): PreparedExchange {
+  const { clock } = context.account.services;
+  const releaseScan = context.discovery.scan.retain();
+  let attempt: LinkAttempt | undefined = startAttempt();
+  const cancelIdleTimeout = clock.scheduleTimeout(abortAttempt, PREPARED_LINK_TIMEOUT_MS);
+
+  async function openChannel(signal: AbortSignal): Promise<CompletedHandshake> {
+    const session = await openPeerSession(context, peerUserId, signal);
+    return closeOnFailure(session, initiateHandshake(context.account, session));
+  }
+
+  function startAttempt(): LinkAttempt {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const handshake = retryOnLinkError(clock, signal, () => openChannel(signal));
+    // A failure before the scan is reported after it, by `confirmExchange`.
+    handshake.catch(() => undefined);
+    return { controller, handshake };
+  }
+
+  function abortAttempt() {
+    attempt?.controller.abort();
+    attempt = undefined;
+  }
+
+  function swapCards({ controller: { signal }, handshake }: LinkAttempt, payload: ExchangePayload) {
+    const exchangeId = context.exchangeIds.startOutgoing(peerUserId);
+    return retryOnLinkError(clock, signal, async (retryCount) => {
+      const channel = await (retryCount === 0 ? handshake : openChannel(signal));
+      return closeOnFailure(
+        channel.session,
+        requestExchange(context, channel, payload, exchangeId),
+      );
+    });
+  }
+
+  return {
+    async confirmExchange(payload) {
+      if (payload.userId !== peerUserId) {
+        throw new NearbyProtocolError(
+          'codeMismatch',
+          `scanned userId ${payload.userId} differs from peerUserId ${peerUserId}`,
+        );
+      }
+      cancelIdleTimeout();
+      attempt ??= startAttempt();
+      try {
+        const result = await awaitWithTimeout(
+          clock,
+          swapCards(attempt, payload),
+          EXCHANGE_TIMEOUT_MS,
+        );
+        attempt = undefined;
+        return result;
+      } catch (error) {
+        abortAttempt();
+        throw error;
+      }
+    },
+    close() {
+      cancelIdleTimeout();
+      abortAttempt();
+      releaseScan();
+    },
+  };
+}
+
+async function closeOnFailure<Result>(session: MessageSession, result: Promise<Result>) {
+  try {
+    return await result;
+  } catch (error) {
+    session.close();
+    throw error;
+  }
+}
+
+async function retryOnLinkError<Result>(
+  clock: Clock,
+  signal: AbortSignal,
+  task: (retryCount: number) => Promise<Result>,
+): Promise<Result> {
+  for (let retryCount = 0; !signal.aborted; retryCount += 1) {
+    try {
+      return await task(retryCount);
+    } catch (error) {
+      if (!isLinkError(error)) throw error;
+      if (!signal.aborted) await waitForDelay(clock, RETRY_DELAY_MS);
+    }
+  }
+  throw new CodedError('cancelled', 'signal was aborted');
+}
