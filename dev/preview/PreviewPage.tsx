@@ -1,6 +1,7 @@
 import { useStore } from 'zustand';
 import { TEST_LOGINS } from '../emulators/test-logins';
 import { ClockControls } from './controls/ClockControls';
+import { HallControls } from './controls/HallControls';
 import { PhoneControls } from './controls/PhoneControls';
 import { getPreviewHost } from './preview-host';
 
@@ -27,6 +28,7 @@ export function PreviewPage({ phoneCount, width, height }: PreviewPageProps) {
       <header>
         <h1>Wellmet preview</h1>
         <ClockControls />
+        <HallControls />
       </header>
       <main>
         {TEST_LOGINS.slice(0, phoneCount).map((login, index) => (

@@ -1,9 +1,11 @@
 import { useEffect, useState } from 'react';
 import type { Permission, PermissionStatus } from '../../client/services/permission';
+import { useAccount } from '../providers/contexts';
 import { useAppState } from './use-app-state';
 
 /** `status` is undefined until read, and is read again when the user returns from Settings. */
 export function usePermission(permission: Permission) {
+  const { radio } = useAccount().nearby;
   const appState = useAppState();
   const [status, setStatus] = useState<PermissionStatus>();
 
@@ -12,7 +14,7 @@ export function usePermission(permission: Permission) {
   }, [appState, permission]);
 
   async function requestPermission(): Promise<PermissionStatus> {
-    const newStatus = await permission.requestPermission();
+    const newStatus = await radio.requestPermission(permission);
     setStatus(newStatus);
     return newStatus;
   }
