@@ -2,7 +2,8 @@
 import * as z from 'zod/mini';
 import { countCharacters } from '../common/text';
 import { isEmailAddress, isPhoneNumber } from '../profile/contact-fields';
-import { PROFILE_LIMITS, type CardFields } from '../profile/profile';
+import type { CardFields } from '../profile/profile';
+import { PROFILE_LIMITS } from '../profile/profile-limits';
 import { isWebUrl } from '../profile/web-url';
 import { decodeCompressedJson, encodeCompressedJson } from '../qr/compressed-json';
 

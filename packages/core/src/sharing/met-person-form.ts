@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_NOTES_LENGTH } from '../connections/connection';
-import { PROFILE_LIMITS } from '../profile/profile';
+import { PROFILE_LIMITS } from '../profile/profile-limits';
 import { createTextFieldSchema } from '../profile/profile-form';
 
 /** What the user types about a person who was met without an exchange. */
