@@ -31,12 +31,11 @@ export function openConnection(
   const undeliveredFrames: CapturedFrame[] = [];
   const writes = createTransmitQueue(clock, (frame) => handleFrame('central', frame));
   const notifications = createTransmitQueue(clock, (frame) => handleFrame('peripheral', frame));
-  const centralEndpoint = createLinkEndpoint({
+  const centralEndpoint = createLinkEndpoint(clock, {
     maxFrameBytes,
     transmitFrame: writes.enqueueFrame,
-    release,
   });
-  const peripheralEndpoint = createLinkEndpoint({
+  const peripheralEndpoint = createLinkEndpoint(clock, {
     maxFrameBytes,
     transmitFrame: notifications.enqueueFrame,
   });
@@ -88,13 +87,14 @@ export function openConnection(
     dropIfDue();
   }
 
-  function release() {
+  function releaseConnection() {
     cleanups.forEach((cleanup) => cleanup());
     central.connections.delete(connection);
     peripheral.connections.delete(connection);
     peripheralEndpoint.link.close();
   }
 
+  centralEndpoint.link.onClose(releaseConnection);
   central.connections.add(connection);
   peripheral.connections.add(connection);
   return centralEndpoint.link;

@@ -1,8 +1,7 @@
 import type { BluetoothPeripheral } from '@wellmet/mobile/src/client/services/bluetooth-peripheral';
 import { BluetoothError } from '@wellmet/mobile/src/platform/bluetooth/bluetooth-error';
+import { ADVERTISEMENT_ID_PATTERN } from '@wellmet/mobile/src/platform/bluetooth/gatt-profile';
 import { getDeviceState, type RadioDevice } from './radio-device';
-
-const ADVERTISEMENT_ID_PATTERN = /^[\w-]{8}$/;
 
 export function createSimulatedPeripheral(device: RadioDevice): BluetoothPeripheral {
   return {
