@@ -1,3 +1,7 @@
 export type ArcadeParams = {
   SandRaking: undefined;
+  PondRings: undefined;
+  PebbleSorting: undefined;
+  TurningStreams: undefined;
+  ChimeFinder: undefined;
 };

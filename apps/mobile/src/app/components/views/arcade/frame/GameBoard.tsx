@@ -1,5 +1,7 @@
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { motion } from '../../../../theme';
 
 const BoardScaleContext = createContext(1);
 
@@ -12,11 +14,13 @@ interface GameBoardProps {
   /** The board's size in its own units. */
   width: number;
   height: number;
+  /** A new value remounts `children` and fades them in. */
+  level?: number;
   children: ReactNode;
 }
 
 /** Fits a board into the free space. `children` mount once that space is measured. */
-export function GameBoard({ width, height, children }: GameBoardProps) {
+export function GameBoard({ width, height, level, children }: GameBoardProps) {
   const [layout, setLayout] = useState<LayoutRectangle>();
   const scale = layout && Math.min(layout.width / width, layout.height / height);
 
@@ -30,9 +34,13 @@ export function GameBoard({ width, height, children }: GameBoardProps) {
       style={styles.container}
     >
       {scale !== undefined && (
-        <View style={[styles.board, { width: width * scale, height: height * scale }]}>
+        <Animated.View
+          key={level}
+          entering={FadeIn.duration(motion.transitionDurationMs)}
+          style={[styles.board, { width: width * scale, height: height * scale }]}
+        >
           <BoardScaleContext value={scale}>{children}</BoardScaleContext>
-        </View>
+        </Animated.View>
       )}
     </View>
   );
@@ -40,5 +48,6 @@ export function GameBoard({ width, height, children }: GameBoardProps) {
 
 const styles = StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  board: { position: 'absolute' },
+  // Touch coordinates run left to right, also in a right-to-left locale.
+  board: { position: 'absolute', direction: 'ltr' },
 });

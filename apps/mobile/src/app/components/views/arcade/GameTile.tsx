@@ -1,0 +1,88 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { memo, type ComponentType } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, spacing } from '../../../theme';
+import { PressableScale } from '../../ui/buttons/PressableScale';
+import { AppText } from '../../ui/elements/AppText';
+import { Badge } from '../../ui/elements/Badge';
+
+/** Above this text size, a title no longer fits half of a small screen. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
+
+export interface GameTileProps {
+  title: string;
+  subtitle: string;
+  Art: ComponentType;
+  isWide?: boolean;
+  isLocked?: boolean;
+  onPress(): void;
+}
+
+export function GameTile({ title, subtitle, Art, isWide, isLocked, onPress }: GameTileProps) {
+  const { fontScale } = useWindowDimensions();
+  const isFullWidth = isWide || fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+
+  return (
+    <PressableScale
+      aria-label={isLocked ? `${title}, needs Pro` : title}
+      accessibilityHint={subtitle}
+      onPress={onPress}
+      style={[styles.tile, isFullWidth && styles.fullWidthTile]}
+    >
+      <TilePicture Art={Art} aspectRatio={isWide ? 2.5 : 1.25} />
+      <View style={styles.text}>
+        <AppText variant="smallStrong">{title}</AppText>
+        <AppText variant="caption" tone="muted">
+          {subtitle}
+        </AppText>
+      </View>
+      {isLocked && (
+        <View style={styles.lock}>
+          <Badge icon={Lock} label="Pro" />
+        </View>
+      )}
+    </PressableScale>
+  );
+}
+
+const TilePicture = memo(function TilePicture({
+  Art,
+  aspectRatio,
+}: {
+  Art: ComponentType;
+  aspectRatio: number;
+}) {
+  return (
+    <View aria-hidden style={{ aspectRatio }}>
+      <View style={StyleSheet.absoluteFill}>
+        <Art />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  fullWidthTile: { flexBasis: '100%' },
+  text: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  lock: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

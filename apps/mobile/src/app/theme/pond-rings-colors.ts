@@ -1,0 +1,15 @@
+export const pondColors = {
+  water: ['#04222B', '#0A4A54', '#0D5C62', '#083F4A', '#031C24'],
+  sunlight: '#5FE0C8',
+  ripple: '#CFFAF2',
+  bank: '#031A1C',
+  reeds: ['#1F6B4A', '#0A3528'],
+  pad: ['#7CCB6B', '#2A8750'],
+  padVein: '#C9F0A8',
+  leaf: ['#FFE47A', '#F29B27'],
+  leafVein: '#A85B12',
+  lotus: ['#F26CA7', '#FFA9CC', '#FFE6F0'],
+  koi: ['#FFF6EA', '#C9DCD6'],
+  koiPatch: '#FF6A35',
+  celebration: ['#F26CA7', '#FFA9CC', '#FFE6F0'],
+} as const;

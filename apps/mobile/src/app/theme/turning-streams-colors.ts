@@ -1,0 +1,23 @@
+export const streamColors = {
+  hedge: ['#0A2014', '#174226', '#174226', '#08190F'],
+  sunlight: '#C6E86B',
+  fern: ['#3C8746', '#123A20'],
+  lawn: '#6FB251',
+  lawnStripe: '#7DBE5B',
+  grass: '#4C9140',
+  soil: '#3D2A1B',
+  bank: '#E6D8B8',
+  bankJoint: '#B7A37C',
+  bankShadow: '#3F7F38',
+  dryBed: '#6B4F38',
+  water: '#2FB4F0',
+  waterShallow: '#7ADCFF',
+  foam: '#F0FCFF',
+  budLeaves: ['#A9C47A', '#6C8F4A'],
+  flowers: [
+    ['#F0508C', '#FF9CC2'],
+    ['#FF8A2B', '#FFC764'],
+    ['#9257E8', '#CDA9FF'],
+  ],
+  celebration: ['#FF9CC2', '#FFC764', '#CDA9FF', '#F0FCFF'],
+} as const;

@@ -1,0 +1,36 @@
+import { GAME_FIELD, type FieldPoint } from '@wellmet/core';
+import type { PhoneDriver } from './phone-driver';
+
+/** Stores games by the name of their local value. The app reads them at its next launch. */
+export function storeGames(phone: PhoneDriver, gamesByName: Record<string, object>): Promise<void> {
+  return phone.handle.evaluate(async ({ fakes }, games) => {
+    const [entry] = await fakes.keyValueStorage.readEntries('accounts/');
+    const accountPath = entry?.[0].split('/', 2).join('/');
+    await fakes.keyValueStorage.writeEntries(
+      Object.entries(games).map(([name, game]) => [
+        `${accountPath}/local/${name}`,
+        JSON.stringify(game),
+      ]),
+    );
+  }, gamesByName);
+}
+
+/** Drags through `points`, in field units, on the game field named `label`. One point is a tap. */
+export async function dragOnField(
+  phone: PhoneDriver,
+  label: string,
+  points: FieldPoint[],
+  waitBeforeRelease?: () => Promise<void>,
+): Promise<void> {
+  const box = await phone.frame.getByRole('img', { name: label, exact: true }).boundingBox();
+  if (!box) throw new Error(`no visible game field with label "${label}"`);
+  const scale = box.width / GAME_FIELD.width;
+  const { mouse } = phone.frame.page();
+
+  for (const [index, { x, y }] of points.entries()) {
+    await mouse.move(box.x + x * scale, box.y + y * scale);
+    if (index === 0) await mouse.down();
+  }
+  await waitBeforeRelease?.();
+  await mouse.up();
+}
