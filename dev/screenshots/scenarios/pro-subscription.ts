@@ -36,6 +36,19 @@ export const scenario: Scenario = {
     await ada.waitForText(/^Pro ended/);
     await capture(ada, 'settings-lapsed');
 
+    await ada.press('Back');
+    await ada.press('Connections');
+    await ada.press('Insights');
+    await ada.press(/^Monthly/);
+    await capture(ada, 'paywall-feature');
+    await ada.handle.evaluate(({ services }) => {
+      services.billing.store.purchaseOutcome = 'purchased';
+    });
+    await ada.press('Subscribe monthly');
+    await ada.waitForText('Pro is on. Thank you!');
+    await capture(ada, 'purchased');
+    await ada.handle.evaluate(({ services }) => services.billing.store.refundSubscription());
+
     await ada.handle.evaluate(({ services }) => services.billing.setPlatform('android'));
     await ada.seed();
     await ada.press('Profile');

@@ -1,13 +1,12 @@
 import type { PlanId } from '@wellmet/core';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { AppText } from '../../ui/elements/AppText';
-import { Banner } from '../../ui/elements/Banner';
 import { Screen } from '../../ui/layout/Screen';
+import { IncompletePurchaseBanner } from './IncompletePurchaseBanner';
 import { PaywallHero } from './PaywallHero';
 import { formatPurchaseLabel, formatRenewalTerms } from './plan-text';
 import { PlanPicker } from './PlanPicker';
@@ -19,17 +18,6 @@ import { usePlans } from './use-plans';
 import { usePurchase } from './use-purchase';
 import { useRestore } from './use-restore';
 import { useResumeAfterPurchase } from './use-resume-after-purchase';
-
-const INCOMPLETE_PURCHASE_TEXT = {
-  pending: {
-    title: 'Waiting for approval',
-    message: 'Pro turns on once your payment is approved.',
-  },
-  unconfirmed: {
-    title: 'Confirming your purchase',
-    message: 'Pro turns on once Wellmet can connect. You won’t be charged twice.',
-  },
-};
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   const { feature } = route.params;
@@ -45,10 +33,10 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
   function renderFooter() {
     if (purchase.incompleteStatus) {
       return (
-        <Banner
-          icon={Hourglass}
-          {...INCOMPLETE_PURCHASE_TEXT[purchase.incompleteStatus]}
-          action={{ label: 'Check again', isLoading: restore.isRunning, onPress: restore.run }}
+        <IncompletePurchaseBanner
+          status={purchase.incompleteStatus}
+          isRetrying={restore.isRunning}
+          onRetry={restore.run}
         />
       );
     }
@@ -79,7 +67,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>) {
         <PlanPicker
           plans={plans}
           selectedPlanId={selectedPlan?.id}
-          isDisabled={isBusy}
+          isDisabled={isBusy || purchase.incompleteStatus !== undefined}
           onSelect={setSelectedPlanId}
         />
       ) : (

@@ -4,7 +4,7 @@ import { colors, radii, spacing } from '../../../theme';
 import { PressableScale } from '../../ui/buttons/PressableScale';
 import { AppText } from '../../ui/elements/AppText';
 import { Badge } from '../../ui/elements/Badge';
-import { formatPlanPrice, PLAN_NAMES } from './plan-text';
+import { formatPlanPrice, formatPlanTitle } from './plan-text';
 
 interface PlanPickerProps {
   plans: SubscriptionPlan[];
@@ -32,7 +32,7 @@ export function PlanPicker({ plans, selectedPlanId, isDisabled, onSelect }: Plan
             <View style={styles.content}>
               <View style={styles.text}>
                 <AppText variant="small" tone="muted">
-                  {PLAN_NAMES[plan.id]}
+                  {formatPlanTitle(plan)}
                 </AppText>
                 <AppText variant="bodyStrong">{formatPlanPrice(plan)}</AppText>
               </View>

@@ -3,6 +3,12 @@ import { formatCount, type PlanId, type SubscriptionPlan } from '@wellmet/core';
 export const PLAN_NAMES: Record<PlanId, string> = { yearly: 'Yearly', monthly: 'Monthly' };
 const PERIOD_NAMES: Record<PlanId, string> = { yearly: 'year', monthly: 'month' };
 
+/** "Yearly · 7 days free" */
+export function formatPlanTitle({ id, freeTrial }: SubscriptionPlan): string {
+  const trialText = freeTrial ? ` · ${formatCount(freeTrial.count, freeTrial.unit)} free` : '';
+  return PLAN_NAMES[id] + trialText;
+}
+
 /** "$39.99 a year" */
 export function formatPlanPrice({ id, displayPrice }: SubscriptionPlan): string {
   return `${displayPrice} a ${PERIOD_NAMES[id]}`;

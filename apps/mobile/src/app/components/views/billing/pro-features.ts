@@ -1,7 +1,7 @@
 import type { ProFeature } from '@wellmet/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import Gamepad2 from 'lucide-react-native/icons/gamepad-2';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -33,7 +33,7 @@ export const PRO_FEATURE_SUMMARIES: Record<ProFeature, FeatureSummary> = {
     description: 'Tag everyone you meet, and see who else is in the room.',
   },
   insights: {
-    icon: ChartColumn,
+    icon: ChartNoAxesColumn,
     title: 'Insights',
     description: 'Six months at a glance, and who is due for a hello.',
   },
@@ -50,6 +50,6 @@ export const PRO_FEATURE_SUMMARIES: Record<ProFeature, FeatureSummary> = {
   games: {
     icon: Gamepad2,
     title: 'Three more games',
-    description: 'Two to play with someone nearby, and one to play by ear.',
+    description: 'Play someone nearby, or find your way by sound.',
   },
 };

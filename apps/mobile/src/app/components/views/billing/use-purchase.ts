@@ -5,7 +5,7 @@ import { useAccount } from '../../../providers/contexts';
 import { BILLING_ERROR_MESSAGES } from './billing-messages';
 
 /** A purchase that neither failed nor granted Pro yet. */
-type IncompletePurchaseStatus = 'pending' | 'unconfirmed';
+export type IncompletePurchaseStatus = 'pending' | 'unconfirmed';
 
 export function usePurchase() {
   const { proAccess } = useAccount();
