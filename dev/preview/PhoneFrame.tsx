@@ -3,8 +3,11 @@ import { use } from 'react';
 import { useStore } from 'zustand';
 import type { PreviewPhone } from './preview-host';
 
-/** A phone draws no focus ring and no scrollbar track. */
-const PHONE_CSS = 'input, textarea { outline: none } * { scrollbar-width: none }';
+/** Removes what a phone does not draw: focus rings, scrollbar tracks and a teal switch thumb. */
+const PHONE_CSS = `
+  * { outline: none; scrollbar-width: none }
+  div:has(+ input[role="switch"]) { background-color: white !important }
+`;
 
 export function PhoneFrame({ phonePromise }: { phonePromise: Promise<PreviewPhone> }) {
   const phone = use(phonePromise);

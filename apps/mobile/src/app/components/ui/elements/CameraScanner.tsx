@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePermission } from '../../../hooks/use-permission';
 import { useServices } from '../../../providers/contexts';
@@ -15,10 +15,12 @@ import { Viewfinder } from './Viewfinder';
 interface CameraScannerProps {
   /** Called repeatedly while a code is in view. */
   onScan(text: string): void;
+  /** Shown below the preview, and not in the permission and failure states. */
+  children?: ReactNode;
 }
 
 /** The camera with its permission states and torch. It fills the free height of a <Screen>. */
-export function CameraScanner({ onScan }: CameraScannerProps) {
+export function CameraScanner({ onScan, children }: CameraScannerProps) {
   const { cameraPermission, linking, QrScanner } = useServices();
   const { status, requestPermission } = usePermission(cameraPermission);
   const isFocused = useIsFocused();
@@ -63,22 +65,25 @@ export function CameraScanner({ onScan }: CameraScannerProps) {
     );
   }
   return (
-    <View style={styles.camera}>
-      <View style={StyleSheet.absoluteFill}>
-        {status === 'granted' && isFocused && (
-          <QrScanner isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
-        )}
+    <>
+      <View style={styles.camera}>
+        <View style={StyleSheet.absoluteFill}>
+          {status === 'granted' && isFocused && (
+            <QrScanner isTorchOn={isTorchOn} onScan={onScan} onError={() => setHasFailed(true)} />
+          )}
+        </View>
+        <Viewfinder />
+        <View style={styles.torch}>
+          <IconButton
+            icon={Flashlight}
+            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+            isActive={isTorchOn}
+            onPress={() => setIsTorchOn(!isTorchOn)}
+          />
+        </View>
       </View>
-      <Viewfinder />
-      <View style={styles.torch}>
-        <IconButton
-          icon={Flashlight}
-          label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-          isActive={isTorchOn}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
-    </View>
+      {children}
+    </>
   );
 }
 

@@ -8,6 +8,7 @@ import { getCardEntries } from '../../ui/elements/card-entries';
 import { ProfileCard } from '../../ui/elements/ProfileCard';
 import { Screen } from '../../ui/layout/Screen';
 import { ShareCardActions } from '../sharing/ShareCardActions';
+import { ShareCardButton } from '../sharing/ShareCardButton';
 
 export function ProfileScreen() {
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export function ProfileScreen() {
   return (
     <Screen
       title="Profile"
+      footer={<ShareCardButton />}
       headerLeft={
         <IconButton
           icon={Settings}
