@@ -113,9 +113,11 @@ function getChannelId({ kind }: LocalNotification): string {
   return kind === 'nudge' ? NUDGE_CHANNEL_ID : REMINDER_CHANNEL_ID;
 }
 
-/** On Android, `granted` ignores the app's notification switch; `status` includes it. */
+/** On Android, `granted` stays true when notifications are switched off in system Settings. */
 function toStatus(response: Notifications.NotificationPermissionsStatus) {
-  return toPermissionStatus({ ...response, granted: response.status === 'granted' });
+  return response.granted && response.status === 'denied'
+    ? 'blocked'
+    : toPermissionStatus(response);
 }
 
 function toContent(notification: LocalNotification): Notifications.NotificationContentInput {
