@@ -1,3 +1,4 @@
+import { act } from '@testing-library/react-native';
 import { createInviteLink, formatCardVCard } from '@wellmet/core';
 import { SHORT_CARD } from '@wellmet/dev/sample-data/sample-cards';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
@@ -26,6 +27,13 @@ describe('Scanner', () => {
     expect(await ada.readRecords('connections')).toMatchObject([
       { cardSnapshot: SHORT_CARD, notes: 'Glacier talk', creationSource: 'scan' },
     ]);
+  });
+
+  it('handles only the first of two codes in one camera frame', async () => {
+    const ada = await openScanner();
+    const { onScan } = ada.fakes.qrScanner.getProps();
+    await act(async () => [INVITE_LINK, 'MECARD:N:Chen,Mei;;'].forEach((text) => onScan(text)));
+    expect(ada.screen.getByRole('heading', { name: 'Ivo Tarn' })).toBeOnTheScreen();
   });
 
   it('asks for the name of a profile link', async () => {

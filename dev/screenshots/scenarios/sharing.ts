@@ -12,6 +12,7 @@ export const scenario: Scenario = {
     await ada.press('Share');
     await capture(ada, 'share');
     await ada.press('Close');
+    await ada.scrollToText('Add to Wallet');
     await capture(ada, 'actions');
     await ada.press('Add to Wallet');
     await capture(ada, 'wallet');
@@ -37,7 +38,10 @@ export const scenario: Scenario = {
     await capture(ada, 'who-you-met-saved');
     await ada.frame.getByText(/is in your connections/).waitFor({ state: 'hidden' });
 
+    await ada.handle.evaluate(({ fakes }) => (fakes.cameraPermission.permission.status = 'denied'));
     await ada.press('Scan their code');
+    await capture(ada, 'scanner-denied');
+    await ada.press('Allow camera');
     await capture(ada, 'scanner');
     await ada.scanText('WIFI:S:Lobby;;');
     await capture(ada, 'scanner-unknown');

@@ -25,6 +25,8 @@
   --border-strong: rgba(255, 255, 255, 0.2);
 
   min-height: 100%;
+  /* Keeps a focused link clear of the sticky button. */
+  scroll-padding-bottom: 80px;
   background: linear-gradient(transparent, var(--accent-40), transparent) var(--base);
   color: white;
   color-scheme: dark;

@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { LAST_QR_MODE, type QrMode } from '../../../../client/sharing/sharing-preferences';
 import { useIsOnline } from '../../../hooks/use-is-online';
@@ -19,8 +21,13 @@ const MODE_OPTIONS = [
   { value: 'vcard', label: 'Contact' },
 ] as const;
 
-export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
+function KeepAwake() {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
+  const isFocused = useIsFocused();
   const { localValues } = useAccount();
   const isOnline = useIsOnline();
   const lastMode = useLocalValue(LAST_QR_MODE);
@@ -42,7 +49,17 @@ export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
           onPress={() => navigation.replace('Scanner')}
         />
       }
+      footer={
+        mode !== 'exchange' && (
+          <Button
+            label="Add who you met"
+            icon={UserRoundPlus}
+            onPress={() => navigation.navigate('MetPerson')}
+          />
+        )
+      }
     >
+      {isFocused && <KeepAwake />}
       <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={selectMode} />
       {mode === 'invite' && !isOnline && (
         <Button

@@ -76,5 +76,5 @@ function ScanStatusContent({ status, onSaveLink }: ScanStatusPanelProps) {
 
 const styles = StyleSheet.create({
   // As high as a banner, so that the camera preview keeps its size when the status changes.
-  panel: { minHeight: 100, justifyContent: 'center', gap: spacing.sm },
+  panel: { minHeight: 112, justifyContent: 'center', gap: spacing.sm },
 });

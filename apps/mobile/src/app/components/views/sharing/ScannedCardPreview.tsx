@@ -9,6 +9,6 @@ interface ScannedCardPreviewProps {
 
 /** Follows the name field, so that a keystroke renders the card and not the whole screen. */
 export function ScannedCardPreview({ contact, control }: ScannedCardPreviewProps) {
-  const displayName = useWatch({ control, name: 'displayName' }).trim() || '?';
+  const displayName = useWatch({ control, name: 'displayName' }).trim() || 'Their name';
   return <ProfileCard card={{ ...toCardFields(contact), displayName }} />;
 }

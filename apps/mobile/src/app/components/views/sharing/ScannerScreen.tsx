@@ -23,11 +23,12 @@ export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
         <IconButton icon={QrCodeIcon} label="My QR" onPress={() => navigation.replace('MyQr')} />
       }
     >
-      <CameraScanner onScan={readCode} />
-      <ScanStatusPanel
-        status={status}
-        onSaveLink={(url) => acceptPayload(createLinkPayload(url))}
-      />
+      <CameraScanner onScan={readCode}>
+        <ScanStatusPanel
+          status={status}
+          onSaveLink={(url) => acceptPayload(createLinkPayload(url))}
+        />
+      </CameraScanner>
     </Screen>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { WalletPassRequest } from '@wellmet/core';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
-import Share from 'lucide-react-native/icons/share';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +9,6 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
 import { spacing } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
-import { ShareCardSheet } from './ShareCardSheet';
 import { WalletSheet } from './WalletSheet';
 
 const WALLET_ERROR_MESSAGES = {
@@ -21,42 +19,36 @@ const WALLET_ERROR_MESSAGES = {
 export function ShareCardActions() {
   const account = useAccount();
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'share' | 'wallet'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const addPass = useAsyncAction((request: WalletPassRequest) => {
-    closeSheet();
+    setIsSheetOpen(false);
     return addToWallet(account, request);
   }, WALLET_ERROR_MESSAGES);
 
   return (
-    <View style={styles.actions}>
-      <Button label="Share" icon={Share} onPress={() => setOpenSheet('share')} />
-      <View style={styles.row}>
-        <Button
-          label="Add to Wallet"
-          icon={Wallet}
-          variant="secondary"
-          isLoading={addPass.isRunning}
-          onPress={() => setOpenSheet('wallet')}
-          style={styles.rowButton}
-        />
-        <Button
-          label="My QR"
-          icon={QrCodeIcon}
-          variant="secondary"
-          onPress={() => navigation.navigate('MyQr')}
-          style={styles.rowButton}
-        />
-      </View>
-      {openSheet === 'share' && <ShareCardSheet onClose={closeSheet} />}
-      {openSheet === 'wallet' && <WalletSheet onConfirm={addPass.run} onClose={closeSheet} />}
+    <View style={styles.row}>
+      <Button
+        label="Add to Wallet"
+        icon={Wallet}
+        variant="secondary"
+        isLoading={addPass.isRunning}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.button}
+      />
+      <Button
+        label="My QR"
+        icon={QrCodeIcon}
+        variant="secondary"
+        onPress={() => navigation.navigate('MyQr')}
+        style={styles.button}
+      />
+      {isSheetOpen && <WalletSheet onConfirm={addPass.run} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: spacing.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  rowButton: { flexGrow: 1 },
+  button: { flexGrow: 1 },
 });
