@@ -34,5 +34,5 @@ export function DayPeople({ day }: { day: HeatmapDay }) {
 
 const styles = StyleSheet.create({
   people: { flexGrow: 1, justifyContent: 'center' },
-  person: { alignItems: 'center', gap: spacing.xs, width: 74 },
+  person: { alignItems: 'center', gap: spacing.xs, width: 74, paddingHorizontal: spacing.xs },
 });

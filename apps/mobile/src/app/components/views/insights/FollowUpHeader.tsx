@@ -1,7 +1,7 @@
 import { FOLLOW_UP_AFTER_DAYS, formatCount } from '@wellmet/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../theme';
+import { spacing } from '../../../theme';
 import { Chip } from '../../ui/controls/Chip';
 import { AppText } from '../../ui/elements/AppText';
 
@@ -49,12 +49,11 @@ function describeFollowUps(followUpCount: number): string {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingLeft: spacing.xs },
+  header: { paddingTop: spacing.sm, paddingLeft: spacing.xs },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    minHeight: sizes.touchTarget,
   },
 });

@@ -48,6 +48,13 @@ export function FollowUpRow({
           onPress={onToggleMute}
         />
       }
+      details={
+        hasReminder && (
+          <View style={styles.badges}>
+            <Badge icon={Bell} label="Reminder set" />
+          </View>
+        )
+      }
       actions={isFollowUpMuted ? [] : actions}
       onPress={onOpen}
     >
@@ -57,13 +64,8 @@ export function FollowUpRow({
       <AppText variant="small" tone="muted">
         Quiet for {formatCount(elapsedDays, 'day')}
       </AppText>
-      {hasReminder && (
-        <View style={styles.badges}>
-          <Badge icon={Bell} label="Reminder set" />
-        </View>
-      )}
     </ActionRow>
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', marginTop: spacing.sm } });
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', marginTop: spacing.xs } });

@@ -71,14 +71,17 @@ function MonthLabels({ weeks, nowMs }: Pick<HeatmapProps, 'weeks' | 'nowMs'>) {
       {weeks.map((days, weekIndex) => {
         const firstDay = days.find(({ startMs }) => new Date(startMs).getDate() === 1);
         if (!firstDay || firstDay.startMs > nowMs) return null;
-        const columnIndex = Math.min(weekIndex, weeks.length - LABEL_WEEK_COUNT);
+        const hasRoom = weekIndex + LABEL_WEEK_COUNT <= weeks.length;
         return (
           <AppText
             key={weekIndex}
             variant="caption"
             tone="muted"
             allowFontScaling={false}
-            style={[styles.month, { left: `${(100 * columnIndex) / weeks.length}%` }]}
+            style={[
+              styles.month,
+              hasRoom ? { left: `${(100 * weekIndex) / weeks.length}%` } : { right: 0 },
+            ]}
           >
             {format(firstDay.startMs, 'MMM')}
           </AppText>

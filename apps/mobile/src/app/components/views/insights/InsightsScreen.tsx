@@ -1,10 +1,10 @@
 import { computeInsights, type Connection } from '@wellmet/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { setFollowUpMuted } from '../../../../client/reminders/nudge-settings';
+import { ARE_NUDGES_ENABLED, setFollowUpMuted } from '../../../../client/reminders/nudge-settings';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useNowMs } from '../../../hooks/use-now-ms';
-import { useRecords } from '../../../hooks/use-records';
+import { useLocalValue, useRecords } from '../../../hooks/use-records';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
 import { useToast } from '../../../providers/ToastProvider';
@@ -14,6 +14,7 @@ import { Screen } from '../../ui/layout/Screen';
 import { useProGate } from '../billing/use-pro-gate';
 import { MeetupDialog } from '../connections/MeetupDialog';
 import { useVisibleConnections } from '../connections/use-visible-connections';
+import { NotificationWarning } from '../reminders/NotificationWarning';
 import { useOpenReminders } from '../reminders/use-open-reminders';
 import { ActivityCard } from './ActivityCard';
 import { FollowUpHeader } from './FollowUpHeader';
@@ -27,6 +28,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
   const connections = useVisibleConnections();
   const meetups = useRecords('meetups');
   const nowMs = useNowMs();
+  const areNudgesEnabled = useLocalValue(ARE_NUDGES_ENABLED);
   const remindedIds = new Set(useOpenReminders().map(({ connection }) => connection.id));
   const [isShowingMuted, setIsShowingMuted] = useState(false);
   const [meetupConnectionId, setMeetupConnectionId] = useState<string>();
@@ -66,6 +68,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
               isShowingMuted={isShowingMuted}
               onToggleMuted={() => setIsShowingMuted(!isShowingMuted)}
             />
+            {areNudgesEnabled && <NotificationWarning topic="nudges" />}
           </View>
         }
         renderItem={({ item: connection }) => (

@@ -8,23 +8,33 @@ interface ActionRowProps {
   leading: ReactNode;
   /** An <IconButton>. */
   trailing: ReactNode;
-  /** Buttons below the text. */
+  /** Below `children`, and wider: it extends under `trailing`. */
+  details?: ReactNode;
+  /** Buttons at the bottom. */
   actions: readonly ButtonAction[];
   onPress(): void;
   children: ReactNode;
 }
 
-/** A list row with buttons. Unlike in <ListRow>, they lie outside the pressable area, where screen readers reach them. */
-export function ActionRow({ leading, trailing, actions, onPress, children }: ActionRowProps) {
+/** Unlike <ListRow>, it keeps its buttons outside the pressable, where screen readers reach them. */
+export function ActionRow({
+  leading,
+  trailing,
+  details,
+  actions,
+  onPress,
+  children,
+}: ActionRowProps) {
   return (
     <View style={styles.row}>
-      <View style={styles.header}>
-        <PressableScale onPress={onPress} style={styles.summary}>
-          {leading}
-          <View style={styles.text}>{children}</View>
-        </PressableScale>
-        {trailing}
-      </View>
+      <PressableScale onPress={onPress} style={styles.summary}>
+        {leading}
+        <View style={styles.text}>
+          <View style={styles.heading}>{children}</View>
+          {details}
+        </View>
+      </PressableScale>
+      <View style={styles.trailing}>{trailing}</View>
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action) => (
@@ -45,9 +55,14 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
-  summary: { flex: 1, flexDirection: 'row', gap: spacing.md, minHeight: sizes.touchTarget },
-  text: { flex: 1, justifyContent: 'center' },
+  summary: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, gap: spacing.xs },
+  heading: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingRight: sizes.touchTarget + spacing.xs,
+  },
+  trailing: { position: 'absolute', top: spacing.md, right: spacing.md },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, paddingHorizontal: spacing.md },
 });

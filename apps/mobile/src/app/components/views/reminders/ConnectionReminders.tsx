@@ -27,7 +27,7 @@ export function ConnectionReminders({ connection }: { connection: Connection }) 
       title="Reminders"
       action={{ label: 'Set reminder', icon: BellPlus, onPress: openEditor }}
     >
-      {openReminders.length > 0 && <NotificationWarning />}
+      {openReminders.length > 0 && <NotificationWarning topic="reminders" />}
       {openReminders.map((openReminder) => (
         <ReminderRow key={openReminder.reminder.id} openReminder={openReminder} nowMs={nowMs} />
       ))}

@@ -1,12 +1,11 @@
 import { getReminderPresetMs, truncateToMinute } from '@wellmet/core';
-import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
-import { formatTime } from '../../../formatting/dates';
 import { useNowMs } from '../../../hooks/use-now-ms';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { DateTimeField } from '../../ui/inputs/DateTimeField';
 import { FieldFrame } from '../../ui/inputs/FieldFrame';
+import { formatWeekdayAndTime } from './format-reminder-time';
 
 const PRESET_OPTIONS = [
   { value: 'tomorrow', label: 'Tomorrow' },
@@ -40,10 +39,7 @@ export function DueTimeField({ dueMs, error, onChange }: DueTimeFieldProps) {
 
   return (
     <>
-      <FieldFrame
-        label="When"
-        hint={preset && `${format(dueMs, 'EEEE, MMM d')} at ${formatTime(dueMs)}`}
-      >
+      <FieldFrame label="When" hint={preset && formatWeekdayAndTime(dueMs)}>
         <SegmentedControl options={OPTIONS} value={preset ?? 'custom'} onChange={selectOption} />
       </FieldFrame>
       {!preset && (

@@ -4,8 +4,13 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
 import { Banner } from '../../ui/elements/Banner';
 
+const MESSAGES = {
+  reminders: 'Reminders are still saved, but you’ll only see them in Wellmet.',
+  nudges: 'Wellmet can’t nudge you when it’s time to follow up.',
+};
+
 /** Renders only while notifications cannot reach the user. */
-export function NotificationWarning() {
+export function NotificationWarning({ topic }: { topic: keyof typeof MESSAGES }) {
   const { reminderScheduler, services } = useAccount();
   const { permission, hasFailed } = useStore(reminderScheduler.store);
   const isBlocked = permission === 'blocked';
@@ -19,7 +24,7 @@ export function NotificationWarning() {
         tone="warning"
         icon={BellOff}
         title="Notifications are off"
-        message="Reminders are still saved, but you’ll only see them in Wellmet."
+        message={MESSAGES[topic]}
         action={{
           label: isBlocked ? 'Open Settings' : 'Turn on notifications',
           onPress: enableNotifications.run,
@@ -32,7 +37,7 @@ export function NotificationWarning() {
     <Banner
       tone="warning"
       title="Notifications couldn’t be set up"
-      message="Reminders are still saved, but your phone may not alert you."
+      message={MESSAGES[topic]}
       action={{ label: 'Try again', onPress: reminderScheduler.requestReconciliation }}
     />
   );

@@ -7,6 +7,8 @@ import { Section } from '../../ui/layout/Section';
 import { useIsPro, useProGate } from '../billing/use-pro-gate';
 import { NotificationWarning } from './NotificationWarning';
 
+const DESCRIPTION = 'At most one a day, about overdue reminders and people to follow up with.';
+
 export function NudgeSettings() {
   const account = useAccount();
   const isPro = useIsPro();
@@ -22,13 +24,13 @@ export function NudgeSettings() {
     <Section title="Notifications">
       <SwitchRow
         title="Nudges"
-        subtitle={`${isPro ? 'At' : 'With Pro: at'} most one a day, about overdue reminders and people to follow up with.`}
+        subtitle={isPro ? DESCRIPTION : `Part of Pro. ${DESCRIPTION}`}
         isOn={isOn}
         onChange={(isEnabled) =>
           isEnabled ? runWithPro('reminders', () => setEnabled.run(true)) : setEnabled.run(false)
         }
       />
-      {isOn && <NotificationWarning />}
+      {isOn && <NotificationWarning topic="nudges" />}
     </Section>
   );
 }

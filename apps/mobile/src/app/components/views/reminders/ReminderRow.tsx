@@ -41,6 +41,22 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
     { label: 'Done', icon: Check, onPress: () => completeReminder(reminder) },
     { label: 'Snooze', icon: AlarmClock, onPress: () => setOpenSheet('snooze') },
   ];
+  const details = (
+    <>
+      {reminder.note ? (
+        <AppText variant="small" tone="muted" numberOfLines={hasName ? 2 : undefined}>
+          {reminder.note}
+        </AppText>
+      ) : null}
+      {(isSnoozed || reminder.repeat !== 'none') && (
+        <View style={styles.badges}>
+          {isSnoozed && <Badge icon={AlarmClock} label="Snoozed" />}
+          {reminder.repeat === 'weekly' && <Badge icon={Repeat} label="Weekly" />}
+          {reminder.repeat === 'monthly' && <Badge icon={Repeat} label="Monthly" />}
+        </View>
+      )}
+    </>
+  );
 
   return (
     <>
@@ -53,6 +69,7 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
           )
         }
         trailing={<IconButton icon={Ellipsis} label="Reminder options" onPress={openMenu} />}
+        details={details}
         actions={isDue ? dueActions : []}
         onPress={onOpenConnection ?? openMenu}
       >
@@ -64,18 +81,6 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
         <AppText variant={hasName ? 'small' : 'smallStrong'} tone={tone}>
           {formatDayAndTime(alertMs, nowMs)}
         </AppText>
-        {reminder.note ? (
-          <AppText variant="small" tone="muted" numberOfLines={hasName ? 2 : undefined}>
-            {reminder.note}
-          </AppText>
-        ) : null}
-        {(isSnoozed || reminder.repeat !== 'none') && (
-          <View style={styles.badges}>
-            {isSnoozed && <Badge icon={AlarmClock} label="Snoozed" />}
-            {reminder.repeat === 'weekly' && <Badge icon={Repeat} label="Weekly" />}
-            {reminder.repeat === 'monthly' && <Badge icon={Repeat} label="Monthly" />}
-          </View>
-        )}
       </ActionRow>
       {openSheet === 'menu' && <ReminderMenu openReminder={openReminder} onClose={closeSheet} />}
       {openSheet === 'snooze' && <SnoozeSheet reminderId={reminder.id} onClose={closeSheet} />}
@@ -84,5 +89,5 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
 });

@@ -1,7 +1,9 @@
 import { getReminderSection, type OpenReminder, type ReminderSection } from '@wellmet/core';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../../navigation/route-params';
+import { spacing } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { EmptyState } from '../../ui/elements/EmptyState';
@@ -53,7 +55,8 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
         data={insertSections(openReminders, nowMs)}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.reminder.id)}
         getItemType={(item) => typeof item}
-        ListHeaderComponent={NotificationWarning}
+        ListHeaderComponent={<NotificationWarning topic="reminders" />}
+        ListHeaderComponentStyle={styles.listHeader}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
             <Section title={SECTION_TITLES[item]} />
@@ -85,3 +88,5 @@ function insertSections(openReminders: readonly OpenReminder[], nowMs: number): 
   }
   return items;
 }
+
+const styles = StyleSheet.create({ listHeader: { paddingBottom: spacing.sm } });

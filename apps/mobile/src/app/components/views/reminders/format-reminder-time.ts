@@ -22,7 +22,7 @@ export function describeRepeat(repeat: Reminder['repeat'], startMs: number): str
     : `${dayOfMonth}.`;
 }
 
-/** "Thu, 9:00 AM" */
+/** "Thu, Mar 11, 9:00 AM" */
 export function formatWeekdayAndTime(timeMs: number): string {
-  return `${format(timeMs, 'EEE')}, ${formatTime(timeMs)}`;
+  return `${format(timeMs, 'EEE, MMM d')}, ${formatTime(timeMs)}`;
 }
