@@ -58,6 +58,7 @@ export function planConnectionMerge(target: Connection, source: Connection): Con
     countCharacters(appendMissingText(target.notes, sourceText)) <= MAX_NOTES_LENGTH;
   const { rejectedTags } = addTags(target.tags, source.tags);
   const [, later] = sortByMetAt(target, source);
+  const meetupTitle = later === target ? 'Swapped cards' : 'Saved their card';
 
   return {
     addedNotes: isWithinLimit ? sourceText : '',
@@ -67,7 +68,7 @@ export function planConnectionMerge(target: Connection, source: Connection): Con
       connectionId: target.id,
       date: later.metAt,
       eventId: later.eventId,
-      note: later.metPlace ? `Met again: ${later.metPlace}` : 'Met again',
+      note: later.metPlace ? `${meetupTitle}: ${later.metPlace}` : meetupTitle,
     },
     overflowText: joinParagraphs([
       isWithinLimit ? '' : sourceText,

@@ -22,7 +22,7 @@ interface ConnectionsListHeaderProps {
   onFilterChange(filter: ConnectionFilter): void;
 }
 
-/** One line of chips, then the offers. Only what concerns the results shows during a search. */
+/** One line of chips, then the offers. A search shows only the filters, to leave room for results. */
 export function ConnectionsListHeader({
   connections,
   filter: { tag, event },
@@ -61,7 +61,7 @@ export function ConnectionsListHeader({
             onPress={() => onFilterChange({ event })}
           />
         ) : null}
-        {!isSelecting && (
+        {!isSelecting && !isSearching && (
           <Chip icon={ListChecks} label="Select" onPress={() => selection.selectIds([])} />
         )}
         {isBrowsing && <InsightsChip />}

@@ -80,7 +80,7 @@ export function ConnectionsScreen() {
         <View style={styles.searchField}>
           <SearchField
             label="Search connections"
-            placeholder={formatCount(filteredConnections.length, 'person', 'people')}
+            placeholder={`Search ${formatCount(filteredConnections.length, 'person', 'people')}`}
             query={query}
             onQueryChange={setQuery}
           />

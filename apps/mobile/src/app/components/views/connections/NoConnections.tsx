@@ -17,7 +17,7 @@ export function NoConnections() {
       <EmptyState
         icon={UsersRound}
         title="Your first tap starts here"
-        message="Swap cards with someone nearby, or bring in the people you already know."
+        message="Swap cards with someone nearby, or bring in your contacts."
       >
         <Button
           label="Find people nearby"

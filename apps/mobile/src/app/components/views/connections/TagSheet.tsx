@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getTagUsage, suggestTags, tagFormSchema } from '@wellmet/core';
+import { getTagKey, getTagUsage, suggestTags, tagFormSchema } from '@wellmet/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { getErrorMessage } from '../../../hooks/use-async-action';
-import { Button } from '../../ui/buttons/Button';
 import { Chip, ChipGroup } from '../../ui/controls/Chip';
 import { FormTextField } from '../../ui/inputs/FormTextField';
 import { Sheet } from '../../ui/modals/Sheet';
@@ -24,11 +24,15 @@ interface TagSheetProps {
 export function TagSheet({ title, excludedTags = [], onAdd, onClose }: TagSheetProps) {
   const connections = useVisibleConnections();
   const tagUsage = useMemo(() => getTagUsage(connections), [connections]);
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(tagFormSchema),
     defaultValues: { tag: '' },
   });
   const typedText = useWatch({ control, name: 'tag' }).trim();
+  const suggestions = suggestTags(tagUsage, typedText, excludedTags);
+  const isNewTag = typedText !== '' && !suggestions.map(getTagKey).includes(getTagKey(typedText));
+  // The suggestions keep their height as they narrow, so that the field does not move.
+  const [suggestionsHeight, setSuggestionsHeight] = useState(0);
   const requestClose = useConfirmedClose(typedText !== '', onClose);
   const submitForm = handleSubmit(({ tag }) => addTag(tag));
 
@@ -54,20 +58,23 @@ export function TagSheet({ title, excludedTags = [], onAdd, onClose }: TagSheetP
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ChipGroup>
-        {suggestTags(tagUsage, typedText, excludedTags).map((tag) => (
-          <Chip
-            key={tag}
-            icon={Plus}
-            label={tag}
-            accessibilityLabel={`Add ${tag}`}
-            onPress={() => addTag(tag)}
-          />
-        ))}
-      </ChipGroup>
-      {typedText !== '' && (
-        <Button label="Add tag" isLoading={formState.isSubmitting} onPress={submitForm} />
-      )}
+      <View
+        onLayout={(event) => setSuggestionsHeight(Math.floor(event.nativeEvent.layout.height))}
+        style={{ minHeight: suggestionsHeight }}
+      >
+        <ChipGroup>
+          {suggestions.map((tag) => (
+            <Chip
+              key={tag}
+              icon={Plus}
+              label={tag}
+              accessibilityLabel={`Add ${tag}`}
+              onPress={() => addTag(tag)}
+            />
+          ))}
+          {isNewTag && <Chip isSelected label={`Add “${typedText}”`} onPress={submitForm} />}
+        </ChipGroup>
+      </View>
     </Sheet>
   );
 }
