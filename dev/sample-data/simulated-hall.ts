@@ -1,7 +1,6 @@
 import type { AccountContext } from '@wellmet/mobile/src/client/account/account-context';
 import { startNearby, type Nearby } from '@wellmet/mobile/src/client/nearby/nearby';
 import type { EncodedPhoto } from '@wellmet/mobile/src/client/profile/pick-photo';
-import type { TestLogin } from '../emulators/test-logins';
 import { createFakePhone, type FakePhone } from '../fakes/fake-phone';
 import type { FakeWorld } from '../fakes/fake-world';
 import { createSampleConnections } from './sample-connections';
@@ -25,9 +24,12 @@ export interface HallOptions {
 }
 
 /** Signed in, with discoverable mode off. */
-export async function startHallPhone(world: FakeWorld, seed: AccountSeed): Promise<HallPhone> {
-  const id = world.random.createUuid().slice(0, FIREBASE_USER_ID_LENGTH);
-  const login: TestLogin = { id, displayName: seed.card?.displayName ?? id };
+export async function startHallPhone(
+  world: FakeWorld,
+  seed: AccountSeed,
+  userId = world.random.createUuid().slice(0, FIREBASE_USER_ID_LENGTH),
+): Promise<HallPhone> {
+  const login = { id: userId, displayName: seed.card?.displayName ?? userId };
   const fakes = createFakePhone(world, { login });
   const account = await seedAccount(fakes, seed);
   return { account, fakes, nearby: startNearby(account) };
@@ -43,11 +45,9 @@ export async function fillHall(
 ): Promise<HallPhone[]> {
   const people = createSampleConnections(phoneCount, world.clock.getNowMs(), 'hall');
   const phones: HallPhone[] = [];
-  for (const [index, { cardSnapshot }] of people.entries()) {
-    const phone = await startHallPhone(world, {
-      card: cardSnapshot,
-      photo: await createPhoto(index),
-    });
+  for (const [index, { cardSnapshot, peerUserId }] of people.entries()) {
+    const seed = { card: cardSnapshot, photo: await createPhoto(index) };
+    const phone = await startHallPhone(world, seed, peerUserId);
     const radiusMeters = Math.sqrt((index * SQUARE_METERS_PER_PHONE) / Math.PI);
     phone.fakes.bluetooth.setDistanceMeters(Math.max(CONVERSATION_DISTANCE_METERS, radiusMeters));
     await phone.nearby.discoverable.turnOn();

@@ -5,11 +5,7 @@ import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/subscription';
 import { isRadioReady, type RadioStatus } from './radio-status';
 
-/** Android silently ignores an app's sixth scan start in 30 s. */
-const MIN_START_INTERVAL_MS = 6_500;
-
 export interface ScanState {
-  /** True while the scan runs and is retained. */
   isActive: boolean;
   failure?: 'locationServicesOff' | 'scanFailed';
 }
@@ -25,19 +21,17 @@ export interface SharedScan {
 }
 
 export function createSharedScan(
-  { bluetoothCentral, clock }: Services,
+  { bluetoothCentral }: Services,
   radio: RadioStatus,
   onAdvertisement: (advertisement: Advertisement) => void,
 ): SharedScan {
   const store = createStore<ScanState>(() => ({ isActive: false }));
   const retainers = new Set<symbol>();
-  let runningScan: { startedAtMs: number; stop: Unsubscribe } | undefined;
-  let cancelDelayedStop: Unsubscribe | undefined;
+  let endScan: Unsubscribe | undefined;
 
   function stopScan(failure?: ScanState['failure']) {
-    cancelDelayedStop?.();
-    runningScan?.stop();
-    runningScan = undefined;
+    endScan?.();
+    endScan = undefined;
     store.setState({ isActive: false, failure });
   }
 
@@ -46,18 +40,9 @@ export function createSharedScan(
   }
 
   function updateScan() {
-    cancelDelayedStop?.();
-    if (!isRadioReady(radio.store.getState())) return stopScan();
-    store.setState({ isActive: retainers.size > 0, failure: undefined });
-    if (retainers.size > 0) {
-      runningScan ??= {
-        startedAtMs: clock.getNowMs(),
-        stop: bluetoothCentral.startScan(onAdvertisement, handleScanError),
-      };
-    } else if (runningScan) {
-      const remainingMs = runningScan.startedAtMs + MIN_START_INTERVAL_MS - clock.getNowMs();
-      cancelDelayedStop = clock.scheduleTimeout(stopScan, Math.max(0, remainingMs));
-    }
+    if (retainers.size === 0 || !isRadioReady(radio.store.getState())) return stopScan();
+    endScan ??= bluetoothCentral.startScan(onAdvertisement, handleScanError);
+    store.setState({ isActive: true, failure: undefined });
   }
 
   const unsubscribeFromRadio = radio.store.subscribe(updateScan);

@@ -1,10 +1,81 @@
-// SCAFFOLD
+import { useNavigation } from '@react-navigation/native';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useStore } from 'zustand';
+import { useOwnProfile } from '../../../hooks/use-records';
+import { useAccount } from '../../../providers/contexts';
+import { Button } from '../../ui/buttons/Button';
+import { IconButton } from '../../ui/buttons/IconButton';
+import { Avatar } from '../../ui/elements/Avatar';
+import { Banner } from '../../ui/elements/Banner';
 import { Screen } from '../../ui/layout/Screen';
+import { EventBanner } from '../events/EventBanner';
+import { EventModeButton } from '../events/EventModeButton';
+import { BluetoothBanner } from './BluetoothBanner';
+import { DiscoverableRow } from './DiscoverableRow';
+import { KeyChangeReminder } from './KeyChangeReminder';
+import { NearbyPeople } from './NearbyPeople';
+import { Radar } from './Radar';
+import { useDiscoverable } from './use-discoverable';
 
 export function HomeScreen() {
+  const navigation = useNavigation();
+  const profile = useOwnProfile();
+  const { discovery } = useAccount().nearby;
+  const { isOn, turnOn } = useDiscoverable();
+  const hasPeers = useStore(discovery.store, (state) => state.peers.length > 0);
+  const isUpdateNeeded = useStore(discovery.store, (state) => state.isUpdateNeeded);
+  const isScanning = useStore(discovery.scan.store, (state) => state.isActive);
+
+  // My QR opens without Bluetooth too, because its Invite and Contact codes need none.
+  async function showCode() {
+    await turnOn();
+    navigation.navigate('MyQr', { mode: 'exchange' });
+  }
+
   return (
-    <Screen title="Home" headerLeft={null}>
-      {null}
+    <Screen
+      title="Nearby"
+      headerLeft={<EventModeButton />}
+      headerRight={
+        <IconButton
+          icon={ScanLine}
+          label="Scan a code"
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      }
+      footer={
+        <Button
+          icon={QrCodeIcon}
+          label={isOn ? 'Show my code' : 'Turn on and show my code'}
+          onPress={showCode}
+        />
+      }
+    >
+      <EventBanner />
+      <BluetoothBanner />
+      <DiscoverableRow />
+      <KeyChangeReminder />
+      {isOn && hasPeers ? (
+        <NearbyPeople />
+      ) : (
+        <Radar
+          title="No one nearby yet"
+          message={
+            isOn
+              ? 'People appear here once they’re discoverable too.'
+              : 'Turn on Discoverable to see who else has Wellmet open.'
+          }
+          isSearching={isOn && isScanning}
+          renderCenter={(size) => <Avatar person={profile} size={size} hasRing />}
+        />
+      )}
+      {isUpdateNeeded && (
+        <Banner
+          title="Someone nearby has a newer Wellmet"
+          message="Update the app to swap cards with them."
+        />
+      )}
     </Screen>
   );
 }

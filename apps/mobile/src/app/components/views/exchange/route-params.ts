@@ -1,6 +1,7 @@
-import type { QrPayload } from '@wellmet/core';
+import type { ExchangePayload } from '@wellmet/core';
+import type { NearbyPeer } from '../../../../client/nearby/advertiser-table';
 
 export type ExchangeParams = {
-  ScanConfirm: { peerUserId: string };
-  ScannedExchange: { payload: Extract<QrPayload, { type: 'exchange' }> };
+  ScanConfirm: { peer: NearbyPeer };
+  ScannedExchange: { payload: ExchangePayload };
 };

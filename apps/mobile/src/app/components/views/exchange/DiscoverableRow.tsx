@@ -1,0 +1,33 @@
+import { MINUTE_MS } from '@wellmet/core';
+import { useStore } from 'zustand';
+import { useNowMs } from '../../../hooks/use-now-ms';
+import { useAccount } from '../../../providers/contexts';
+import { SwitchRow } from '../../ui/controls/SwitchRow';
+import { AppText } from '../../ui/elements/AppText';
+import { useDiscoverable } from './use-discoverable';
+
+export function DiscoverableRow() {
+  const { isOn, turnOn, turnOff } = useDiscoverable();
+  return (
+    <SwitchRow title="Discoverable" isOn={isOn} onChange={() => (isOn ? turnOff() : turnOn())}>
+      <AppText variant="small" tone="muted">
+        {isOn ? (
+          <>
+            <RemainingTime /> People nearby see your name and photo.
+          </>
+        ) : (
+          'When on, people nearby see your name and photo.'
+        )}
+      </AppText>
+    </SwitchRow>
+  );
+}
+
+function RemainingTime() {
+  const expiresAtMs = useStore(
+    useAccount().nearby.discoverable.store,
+    (state) => state.expiresAtMs,
+  );
+  const minuteCount = Math.max(1, Math.ceil((expiresAtMs - useNowMs()) / MINUTE_MS));
+  return <AppText variant="smallStrong">{minuteCount} min left.</AppText>;
+}
