@@ -67,6 +67,14 @@ export function createContactMatcher(connections: readonly Connection[]): Contac
   return { findMatch: (card) => findMatches(card)[0], findMatches, addConnection };
 }
 
+/** The matcher's rule for two cards, without an index. */
+export function hasCommonIdentifier(card: PartialContact, candidate: PartialContact): boolean {
+  const candidateKeys = new Set(listIdentifiers(candidate).map(({ key }) => key));
+  return listIdentifiers(card).some(
+    (identifier) => candidateKeys.has(identifier.key) && isSamePerson(identifier, card, candidate),
+  );
+}
+
 export function hasIdentifier(card: PartialContact): boolean {
   return Boolean(card.emails?.length || card.phones?.length || listIdentifiers(card).length);
 }

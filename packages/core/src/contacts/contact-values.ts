@@ -28,3 +28,8 @@ export function parseLinkUrl(text: string): string | undefined {
   if (text.length > MAX_URL_LENGTH) return undefined;
   return text.startsWith('http') && isWebUrl(text) ? text : normalizeWebUrl(text);
 }
+
+/** Removes every C0 control character except tab, CR and LF. */
+export function removeControlCharacters(text: string): string {
+  return text.replace(/[^\t\r\n -\uffff]/g, '');
+}

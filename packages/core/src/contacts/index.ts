@@ -1,3 +1,4 @@
+export * from './address-book';
 export * from './contact';
 export {
   CONTACT_FILE_REFUSALS,

@@ -1,7 +1,8 @@
 import { countCharacters } from '../common/text';
 import { MAX_NOTES_LENGTH, type Connection } from '../connections/connection';
 import { addTags, MAX_TAG_COUNT } from '../connections/tags';
-import { PROFILE_LIMITS, type Profile } from '../profile/profile';
+import type { Profile } from '../profile/profile';
+import { PROFILE_LIMITS } from '../profile/profile-limits';
 import type { PartialContact } from './contact';
 import { quoteValue } from './contact-file-result';
 import { getEmailKey, getLinkKey, getSocialKey, isSamePhone } from './contact-keys';
@@ -64,13 +65,13 @@ export function removeRepeatedDetails({ phones = [], emails = [] }: PartialConta
   };
 }
 
-function findMissingDetails(card: Profile, contact: PartialContact) {
+export function findMissingDetails(card: PartialContact, contact: PartialContact) {
   const { links = [], socials = [] } = contact;
   const { phones, emails } = removeRepeatedDetails(contact);
   const knownKeys = new Set([
     ...(card.emails ?? []).map(getEmailKey),
-    ...card.links.map((link) => getLinkKey(link.url)),
-    ...card.socials.map(getSocialKey),
+    ...(card.links ?? []).map((link) => getLinkKey(link.url)),
+    ...(card.socials ?? []).map(getSocialKey),
   ]);
   return {
     headline: card.headline ? undefined : contact.headline,

@@ -1,11 +1,10 @@
 import type { Connection } from '../connections/connection';
+import { CARD_THEMES } from '../profile/card-themes';
 import { toCardFields, type Contact } from './contact';
 import type { ContactFileError } from './contact-file-result';
-import { createContactMatcher, isSameName } from './contact-matcher';
-import { getNameKey } from './contact-name';
+import { createImportIndex } from './import-index';
 import type { IncrementalTask } from './incremental-task';
 import { getMergeResult, removeRepeatedDetails } from './merge-contact';
-import { createNamesakeMatcher } from './namesake-matcher';
 
 export interface ImportPlan {
   newConnections: Connection[];
@@ -34,7 +33,7 @@ export function* planImport(
   const stepCount = connections.length + contacts.length;
   const index = createImportIndex();
   for (const contact of contacts) {
-    index.countFileName(contact);
+    index.countContactName(contact);
     yield 0;
   }
   for (const [connectionIndex, connection] of connections.entries()) {
@@ -85,59 +84,12 @@ export function* planImport(
   };
 }
 
-/** The account's connections as they will be once the contacts planned so far are saved. */
-function createImportIndex() {
-  const connectionsById = new Map<string, Connection>();
-  const fileNameCounts = new Map<string, number>();
-  const contactMatcher = createContactMatcher([]);
-  const namesakeMatcher = createNamesakeMatcher();
-
-  function updateConnection(connection: Connection) {
-    connectionsById.set(connection.id, connection);
-    contactMatcher.addConnection(connection);
-  }
-
-  /** A couple can share an email. A file that lists both names shows that they are two people. */
-  function isListedSeparately({ cardSnapshot }: Connection, contact: Contact): boolean {
-    return (
-      !isSameName(cardSnapshot, contact) && fileNameCounts.has(getNameKey(cardSnapshot.displayName))
-    );
-  }
-
-  return {
-    updateConnection,
-    countFileName({ displayName }: Contact) {
-      const nameKey = getNameKey(displayName);
-      fileNameCounts.set(nameKey, (fileNameCounts.get(nameKey) ?? 0) + 1);
-    },
-    addExistingConnection(connection: Connection) {
-      updateConnection(connection);
-      namesakeMatcher.addExistingConnection(connection);
-    },
-    addImportedConnection(connection: Connection) {
-      updateConnection(connection);
-      namesakeMatcher.addImportedConnection(connection);
-    },
-    findCandidates(contact: Contact): Connection[] {
-      const nameKey = getNameKey(contact.displayName);
-      const isNameUnique = fileNameCounts.get(nameKey) === 1;
-      const id =
-        namesakeMatcher.findIdenticalId(contact) ??
-        (isNameUnique ? namesakeMatcher.findNamesakeId(contact, nameKey) : undefined);
-      const namesake = id === undefined ? undefined : connectionsById.get(id);
-      const matches = contactMatcher
-        .findMatches(contact)
-        .filter((match) => !isListedSeparately(match, contact));
-      return namesake ? [...matches, namesake] : matches;
-    },
-  };
-}
-
 /** Insights ignores an imported connection until its `lastInteractionAt` passes `createdAt`. */
 function createImportedConnection(contact: Contact, { now, createId }: ImportContext): Connection {
   const id = createId();
   const metAt = contact.metAt ?? now;
-  const card = { ...toCardFields(contact), ...removeRepeatedDetails(contact) };
+  const themeId = contact.themeId ?? pickThemeId(contact.displayName);
+  const card = toCardFields({ ...contact, ...removeRepeatedDetails(contact), themeId });
   return {
     id,
     creationSource: 'import',
@@ -150,4 +102,9 @@ function createImportedConnection(contact: Contact, { now, createId }: ImportCon
     createdAt: now,
     blocked: false,
   };
+}
+
+/** Varies with the name, so that an imported list is not all one colour. */
+function pickThemeId(displayName: string): string | undefined {
+  return CARD_THEMES[(displayName.charCodeAt(0) + displayName.length) % CARD_THEMES.length]?.id;
 }

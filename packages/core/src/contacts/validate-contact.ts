@@ -1,11 +1,12 @@
 import { MAX_NOTES_LENGTH } from '../connections/connection';
 import { addTags, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../connections/tags';
 import { CARD_THEMES } from '../profile/card-themes';
-import { PROFILE_LIMITS, type Link } from '../profile/profile';
+import type { Link } from '../profile/profile';
+import { PROFILE_LIMITS } from '../profile/profile-limits';
 import type { Contact } from './contact';
 import { parseContactDate, type DateOrder } from './contact-date';
 import { quoteValue, truncateCharacters, type ContactFileResult } from './contact-file-result';
-import { parseEmail, parseLinkUrl, parsePhone } from './contact-values';
+import { parseEmail, parseLinkUrl, parsePhone, removeControlCharacters } from './contact-values';
 import { parseSocialText } from './social-text';
 
 /** Above the limits of the user's own card, because address books hold more. */
@@ -14,6 +15,9 @@ const MAX_PHONE_OR_EMAIL_COUNT = 30;
 const MAX_MET_PLACE_LENGTH = 200;
 /** Google and Android put every contact in this group. */
 const DEFAULT_GROUP_PATTERN = /^my ?contacts$/i;
+/** Nothing, a rule made of punctuation, or the total at the end of a sheet. */
+const NON_NAME_PATTERN = /^([\s#*.=_`~-]*|total:?( ?\d+( \w+)?)?)$/i;
+const DAY_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 
 /** The unchecked text of one row or card. An absent value is an empty string. */
@@ -61,7 +65,7 @@ export function addSkippedContact(result: ContactFileResult, location: string, c
 function validateContact(raw: RawContact, report: ReportProblem): Contact {
   function readText(text: string, fieldName: string, maxLength: number) {
     if (text.trim() === '') return undefined;
-    const fullText = raw.isVerbatim ? text : text.trim();
+    const fullText = raw.isVerbatim ? text : removeControlCharacters(text).normalize().trim();
     const keptText = truncateCharacters(fullText, maxLength);
     if (keptText === fullText) return fullText;
     report(`The ${fieldName} is cut to ${maxLength.toLocaleString('en-US')} characters.`);
@@ -75,7 +79,8 @@ function validateContact(raw: RawContact, report: ReportProblem): Contact {
   const phones = readPhones(raw.phones, report);
   const emails = readEmails(raw.emails, report);
   const company = readLine(raw.company, 'company', PROFILE_LIMITS.companyLength);
-  const name = raw.name.trim() === '' ? (emails[0] ?? company ?? phones[0] ?? '') : raw.name;
+  const hasName = raw.isVerbatim ? raw.name.trim() !== '' : !NON_NAME_PATTERN.test(raw.name.trim());
+  const name = hasName ? raw.name : (emails[0] ?? company ?? phones[0] ?? '');
   const tags = (raw.isVerbatim ? raw.tags : removeSystemGroups(raw.tags)).map(
     (tag) => readLine(tag, 'tag', MAX_TAG_LENGTH) ?? '',
   );
@@ -182,10 +187,14 @@ function readDate(text: string, order: DateOrder | undefined, report: ReportProb
   if (text === '') return undefined;
   const date = parseContactDate(text, order);
   if (date.status === 'valid') return date.dateTime;
-  const cause =
-    date.status === 'ambiguous'
-      ? 'is ambiguous: the day or the month could come first'
-      : 'can’t be read';
-  report(`The date ${quoteValue(text)} ${cause}. Write it like 2024-03-25.`);
+  report(`The date ${quoteValue(text)} ${describeDateProblem(text, date.status)}`);
   return undefined;
+}
+
+function describeDateProblem(text: string, status: 'ambiguous' | 'invalid'): string {
+  // Spreadsheets count days from 1900 or from 1904, and a CSV file does not say which.
+  if (DAY_NUMBER_PATTERN.test(text)) return 'is a day number. Format its column as a date.';
+  return status === 'ambiguous'
+    ? 'is ambiguous: the day or the month could come first. Write it like 2024-03-25.'
+    : 'can’t be read. Write it like 2024-03-25.';
 }

@@ -45,9 +45,9 @@ function createListParser(separator: string): (cell: string) => string[] {
 
 export const parseTextList = createListParser('[,;|]');
 
-/** A comma or semicolon directly before a few digits introduces an extension. */
+/** A comma or semicolon can also introduce an extension, or be the decimal mark of 4,2E+11. */
 export const parsePhoneList = createListParser(
-  String.raw`\||[,;](?!\d{1,6}\s*$)|/ *(?=\+)| / (?=(?:\D{0,2}\d){9})`,
+  String.raw`\||[,;](?!\d{1,6}\s*$|\d+E\+)|/ *(?=\+)| / (?=(?:\D{0,2}\d){9})`,
 );
 
 /** A URL can contain commas and semicolons, so those separate only before another address. */

@@ -5,14 +5,13 @@ const PHONE = '(?:tele)?phones?|tel|mobile|cell|whatsapp|fax|pager|telefono?|han
 /** Patterns for a column name in lower case, without accents, spaces and punctuation. */
 const COLUMN_PATTERNS = {
   fullName:
-    '(?:attendee|contact|display|full|guest|your)?names?|contact|person|attendee|firstandlastname|nom|nombre',
+    '(?:attendee|contact|display|full|guest|your)?names?|person|attendee|firstandlastname|nom|nombre',
   firstName: '(?:first|given|fore)name|first|vorname|prenom',
   middleName: '(?:middle|additional)name',
   lastName: '(?:last|family|sur)name|last|nachname|nomdefamille|apellidos?',
   company:
     '(?:company|organi[sz]ation1?|employer|business)(?:name)?|org|firma|societe|entreprise|empresa',
   headline: 'headline|job(?:title)?|position|role|occupation|organi[sz]ation1?title',
-  title: 'title',
   emails: `${KIND}(?:e?mails?|courriel|correo(?:electronico)?)\\d*(?:address(?:es)?|adresse|value|id)?${KIND}\\d*`,
   phones: `${KIND}(?:assistants|car|cell|mobile|mobil|radio)?(?:${PHONE})\\d*(?:numbers?|no|nr|nummer|value)?${KIND}\\d*|contact(?:number|no)`,
   links: `${KIND}(?:links?|urls?|web(?:sites?|page)?|homepage|blog|portfolio|profile(?:url|link)|linkedin(?:profile)?(?:url|link)?)\\d*(?:value|url)?`,
@@ -22,8 +21,8 @@ const COLUMN_PATTERNS = {
     '(?:bluesky|facebook|github|instagram|telegram|tiktok|twitter|youtube)(?:handle|url)?',
   tags: 'tags?|labels?|categor(?:y|ies)|groups?|groupmembership|kategorien',
   notes: 'notes?|comments?|remarks?|notizen|notas',
-  metAt: '(?:date|when|first)(?:we)?met|met(?:at|on|date)?|connectedon|date',
-  metPlace: 'metplace|(?:where|place)(?:we)?met|metin|event',
+  metAt: '(?:date|when|first)(?:we)?met|met(?:at|on|date)?|connectedon',
+  metPlace: 'metplace|(?:where|place)(?:we)?met|metin',
   message: 'message',
   themeId: 'themeid',
 };
@@ -34,6 +33,21 @@ const FIELD_PATTERNS = (Object.keys(COLUMN_PATTERNS) as CsvField[]).map((field) 
   field,
   pattern: new RegExp(`^(?:${COLUMN_PATTERNS[field]})$`),
 }));
+/** Used only when no other column has the field: beside "Job Title", "Title" holds Dr. or Ms. */
+const VAGUE_COLUMN_FIELDS = new Map<string, CsvField>([
+  ['title', 'headline'],
+  ['contact', 'fullName'],
+  ['date', 'metAt'],
+  ['event', 'metPlace'],
+]);
+const MULTI_COLUMN_FIELDS: CsvField[] = [
+  'emails',
+  'phones',
+  'links',
+  'socialHandle',
+  'tags',
+  'notes',
+];
 const MAX_COLUMN_NAME_LENGTH = 60;
 const PERSONAL_FIELDS: CsvField[] = ['firstName', 'lastName', 'emails', 'phones'];
 /** Columns that only describe another column, such as "Phone 1 - Label" and "E-mail Type". */
@@ -48,14 +62,16 @@ export interface CsvColumns {
 export function mapColumns(names: string[]): CsvColumns {
   const keys = names.map(getColumnKey);
   const fields = keys.map((key) => FIELD_PATTERNS.find(({ pattern }) => pattern.test(key))?.field);
-  // Beside "Job Title", as in Outlook, "Title" holds Dr. or Ms.
-  const titleField = fields.includes('headline') ? undefined : 'headline';
   const indexesByField = new Map<CsvField, number[]>();
   const ignoredIndexes: number[] = [];
   keys.forEach((key, index) => {
-    const field = fields[index] === 'title' ? titleField : fields[index];
-    if (field) indexesByField.set(field, [...(indexesByField.get(field) ?? []), index]);
-    else if (!DESCRIPTOR_PATTERN.test(key)) ignoredIndexes.push(index);
+    const vagueField = VAGUE_COLUMN_FIELDS.get(key);
+    const field = vagueField && !fields.includes(vagueField) ? vagueField : fields[index];
+    if (field && (!indexesByField.has(field) || MULTI_COLUMN_FIELDS.includes(field))) {
+      indexesByField.set(field, [...(indexesByField.get(field) ?? []), index]);
+    } else if (!DESCRIPTOR_PATTERN.test(key)) {
+      ignoredIndexes.push(index);
+    }
   });
   return { names, indexesByField, ignoredIndexes };
 }

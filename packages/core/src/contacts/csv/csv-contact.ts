@@ -25,6 +25,7 @@ export function readCsvContact(columns: CsvColumns, cells: string[]): RawContact
   const labels = parseTextList(getText('linkLabels'));
   const links = getCells('links')
     .flatMap(parseUrlList)
+    .filter(Boolean)
     .map((url, index): Link => ({ label: labels[index] ?? '', url }));
   for (const index of indexesByField.get('socialHandle') ?? []) {
     links.push({ label: '', url: getProfileUrl(columns.names[index] ?? '', getCell(index)) });

@@ -36,5 +36,12 @@ export function findCsvHeader(headText: string): CsvHeader | undefined {
 function isBetterHeader(header: CsvHeader, bestHeader: CsvHeader | undefined): boolean {
   // In a file without a header, a row of data can hold a label such as "Mobile".
   if (header.columns.names.some((name) => /\S@\S|\d{3}[ -]?\d{4}/.test(name))) return false;
-  return header.columns.indexesByField.size > (bestHeader?.columns.indexesByField.size ?? 0);
+  if (!bestHeader) return true;
+  const { names, indexesByField } = header.columns;
+  const extraFieldCount = indexesByField.size - bestHeader.columns.indexesByField.size;
+  if (extraFieldCount !== 0) return extraFieldCount > 0;
+  // "Name;;" gives one known column with any delimiter.
+  return (
+    header.rowNumber === bestHeader.rowNumber && names.length > bestHeader.columns.names.length
+  );
 }

@@ -4,14 +4,13 @@ import type { Link } from '../../profile/profile';
 import { getSocialUrl, type Social } from '../../profile/social-networks';
 import type { PartialContact } from '../contact';
 import { splitDisplayName } from '../contact-name';
+import { removeControlCharacters } from '../contact-values';
 import { formatSocialText } from '../social-text';
 
 export const VCARD_MIME_TYPE = 'text/vcard';
 
 const LINE_END = '\r\n';
 const MAX_LINE_BYTES = 75;
-/** Every C0 control character except tab, CR and LF. vCard has no escape for them. */
-const CONTROL_CHARACTER_PATTERN = /[^\t\r\n -\uffff]/g;
 
 /**
  * Writes one vCard 3.0 with every field that `contact` has, so the caller omits what is private.
@@ -67,8 +66,7 @@ function formatSocial(social: Social): string {
 
 /** For URL and TEL values, in which commas and semicolons are literal. */
 function escapeLineBreaks(value: string): string {
-  return value
-    .replace(CONTROL_CHARACTER_PATTERN, '')
+  return removeControlCharacters(value)
     .replace(/\\/g, '\\\\')
     .replace(/\r\n?|\n/g, '\\n');
 }

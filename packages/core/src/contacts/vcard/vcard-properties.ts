@@ -55,8 +55,9 @@ function unfoldLines(body: string): string[] {
         lines.push(segments);
       }
     }
-    hasSoftBreak = text.endsWith('=') && QUOTED_PRINTABLE_LINE_PATTERN.test(segments[0] ?? text);
-    segments.push(hasSoftBreak ? segment.slice(0, -1) : segment);
+    hasSoftBreak =
+      text.trimEnd().endsWith('=') && QUOTED_PRINTABLE_LINE_PATTERN.test(segments[0] ?? text);
+    segments.push(hasSoftBreak ? segment.trimEnd().slice(0, -1) : segment);
   }
   return lines.map((lineSegments) => lineSegments.join('').trimStart()).filter(Boolean);
 }
