@@ -73,6 +73,10 @@ describe('Android', () => {
     });
   });
 
+  it('declares no second copy of the location permissions', () => {
+    expect(android.manifest.manifest['uses-permission-sdk-23']).toEqual([]);
+  });
+
   it('raises the storage size to 512 MB', () => {
     expect(android.gradleProperties).toContainEqual({
       type: 'property',
