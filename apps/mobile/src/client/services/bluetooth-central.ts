@@ -28,8 +28,12 @@ export interface Advertisement {
 
 /** An open connection, in either role. Frames arrive in order, or the link closes. */
 export interface BluetoothLink {
+  /** The limit for frames sent from this end. The peer's limit can differ. */
   maxFrameBytes: number;
-  /** Await each call: that is the flow control. It does not mean that the peer has the frame. */
+  /**
+   * Await each call: that is the flow control. It does not mean that the peer has the frame. After
+   * a rejection with a BluetoothErrorCode the link is closed.
+   */
   sendFrame(frame: Uint8Array): Promise<void>;
   onFrame(listener: (frame: Uint8Array) => void): Unsubscribe;
   /** Called once, whichever side closed the link. */
@@ -44,7 +48,7 @@ export interface BluetoothLink {
 export interface PendingLink {
   /** Resolves after the MTU exchange, service discovery and the subscription request. */
   link: Promise<BluetoothLink>;
-  /** Rejects a pending `link` with the code `cancelled`. */
+  /** Rejects a pending `link` with the code `cancelled`. Has no effect on an open link. */
   cancel(): void;
 }
 
@@ -57,6 +61,6 @@ export interface BluetoothCentral extends Permission {
     onAdvertisement: (advertisement: Advertisement) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
-  /** At most one link per `deviceId`. Times out after 8 s. */
+  /** At most one link per `deviceId`. Times out after 8 s, as when the peer no longer advertises. */
   connect(deviceId: string): PendingLink;
 }
