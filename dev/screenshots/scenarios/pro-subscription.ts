@@ -13,7 +13,7 @@ export const scenario: Scenario = {
     await ada.press(/^Get Pro/);
     await capture(ada, 'paywall-offline');
     await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('online'));
-    await ada.waitForText('Yearly');
+    await ada.waitForText('Monthly');
     await capture(ada, 'paywall');
     await ada.scrollToText('Terms of use');
     await capture(ada, 'paywall-terms');

@@ -7,7 +7,7 @@ import { Banner } from '../../ui/elements/Banner';
 import { GlassCard } from '../../ui/elements/GlassCard';
 import type { PlansStatus } from './use-plans';
 
-/** That of the two plans, so the content below does not move when they load. */
+/** Matches the two plan rows, so the content below does not move when they load. */
 const LOADING_CARD_HEIGHT = 152;
 
 interface PlansUnavailableProps {

@@ -23,5 +23,5 @@ export function formatPurchaseLabel({ id, freeTrial }: SubscriptionPlan): string
 export function formatRenewalTerms(plan: SubscriptionPlan): string {
   const { freeTrial } = plan;
   const trialText = freeTrial ? `${formatCount(freeTrial.count, freeTrial.unit)} free, then ` : '';
-  return `${trialText}${formatPlanPrice(plan)}. Renews automatically until you cancel.`;
+  return `${trialText}${formatPlanPrice(plan)}.\nRenews automatically until you cancel.`;
 }

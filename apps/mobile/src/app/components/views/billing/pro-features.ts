@@ -25,31 +25,31 @@ export const PRO_FEATURE_SUMMARIES: Record<ProFeature, FeatureSummary> = {
   reminders: {
     icon: BellRing,
     title: 'Follow-up reminders',
-    description: 'Tomorrow, next week or on repeat, with timely nudges.',
+    description: 'Timely nudges, once or on repeat.',
   },
   events: {
     icon: CalendarRange,
     title: 'Event Mode',
-    description: 'Tag everyone you meet, and see who else is in the room.',
+    description: 'Tag who you meet. See who’s there.',
   },
   insights: {
     icon: ChartNoAxesColumn,
     title: 'Insights',
-    description: 'Six months at a glance, and who is due for a hello.',
+    description: 'Your activity, and who’s due a hello.',
   },
   recommendations: {
     icon: ThumbsUp,
     title: 'Recommendations',
-    description: 'Vouch for someone you met, and pass their card along.',
+    description: 'Vouch for people you’ve met.',
   },
   placeSharing: {
     icon: MapPin,
     title: 'Place sharing',
-    description: 'Give a connection your favorite spots with a code.',
+    description: 'Pass your favorite spots to a friend.',
   },
   games: {
     icon: Gamepad2,
     title: 'Three more games',
-    description: 'Play someone nearby, or find your way by sound.',
+    description: 'Play head to head, or steer by ear.',
   },
 };
