@@ -69,7 +69,7 @@ async function answerExchangeRequest(context: ExchangeContext, request: Exchange
   context.reportIncomingExchange(saved.result);
 
   const ownCard = await context.readOutgoingCard();
-  const { exchangeId } = saved.card;
+  const { exchangeId } = saved.result;
   await session.sendMessage(
     createExchangePacket(ownCard, { userId: account.userId, nonce, exchangeId }),
   );
@@ -83,11 +83,8 @@ async function saveScannerCard(
   { peerHandshake, nonce, plaintext }: ExchangeRequest,
 ) {
   const packet = decodeNearbyMessage(plaintext, exchangePacketSchema);
-  const card = {
-    ...readExchangePacket(packet, peerHandshake, nonce),
-    exchangeId: context.exchangeIds.resolveIncoming(packet.userId, packet.exchangeId),
-  };
-  return { card, result: await context.saveCard(card) };
+  const card = readExchangePacket(packet, peerHandshake, nonce);
+  return { card, result: await context.recorder.saveIncoming(card) };
 }
 
 async function reportFailure(context: ExchangeContext, session: MessageSession, error: unknown) {

@@ -1,8 +1,8 @@
 import type { CentralContext } from '../nearby/open-peer-session';
 import type { ExchangeCodes } from './exchange-codes';
-import type { ExchangeIds } from './exchange-ids';
+import type { ExchangeRecorder } from './exchange-recorder';
 import type { OutgoingCard } from './outgoing-card';
-import type { ExchangedCard, ExchangeResult } from './save-exchanged-card';
+import type { ExchangeResult } from './save-exchanged-card';
 
 /** What became of a card from someone who scanned this phone's code. */
 export type IncomingExchange = ExchangeResult | { outcome: 'failed'; error: unknown };
@@ -10,9 +10,7 @@ export type IncomingExchange = ExchangeResult | { outcome: 'failed'; error: unkn
 /** The state that the scanner's and the issuer's workflows share on one phone. */
 export interface ExchangeContext extends CentralContext {
   codes: ExchangeCodes;
-  exchangeIds: ExchangeIds;
+  recorder: ExchangeRecorder;
   readOutgoingCard(): Promise<OutgoingCard>;
-  /** Runs `saveExchangedCard`, one call at a time. */
-  saveCard(card: ExchangedCard): Promise<ExchangeResult>;
   reportIncomingExchange(exchange: IncomingExchange): void;
 }

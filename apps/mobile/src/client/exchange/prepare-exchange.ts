@@ -57,8 +57,11 @@ export function prepareExchange(context: ExchangeContext, peerUserId: string): P
     attempt = undefined;
   }
 
-  function swapCards({ controller: { signal }, handshake }: LinkAttempt, payload: ExchangePayload) {
-    const exchangeId = context.exchangeIds.startOutgoing(peerUserId);
+  async function swapCards(
+    { controller: { signal }, handshake }: LinkAttempt,
+    payload: ExchangePayload,
+  ) {
+    const exchangeId = await context.recorder.startOutgoing(peerUserId);
     return retryOnLinkError(clock, signal, async (retryCount) => {
       const channel = await (retryCount === 0 ? handshake : openChannel(signal));
       return closeOnFailure(

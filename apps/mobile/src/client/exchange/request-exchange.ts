@@ -47,11 +47,8 @@ export async function requestExchange(
     throw new CodedError(code, `userId ${peerUserId} sent exchangeFailed`);
   }
 
-  const card = {
-    ...readExchangePacket(response, peerHandshake, nonce),
-    exchangeId: context.exchangeIds.finishOutgoing(peerUserId, response.exchangeId),
-  };
-  const result = await context.saveCard(card);
+  const card = readExchangePacket(response, peerHandshake, nonce);
+  const result = await context.recorder.finishOutgoing(card);
 
   async function transferPhotos() {
     await requestPhoto(account, session, result.connectionId, card);

@@ -1,15 +1,13 @@
 import { handshakeSchema, previewRequestSchema } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
-import { createSerialQueue } from '../async/serial-queue';
 import { isUserBlocked } from '../blocking/is-user-blocked';
 import { answerHandshake } from '../exchange/answer-handshake';
 import { startNoticeCleanup } from '../exchange/card-notices';
 import { createExchangeCodes, type ExchangeCodes } from '../exchange/exchange-codes';
 import type { ExchangeContext, IncomingExchange } from '../exchange/exchange-context';
-import { createExchangeIds } from '../exchange/exchange-ids';
+import { createExchangeRecorder } from '../exchange/exchange-recorder';
 import { createOutgoingCardReader } from '../exchange/outgoing-card';
 import { prepareExchange, type PreparedExchange } from '../exchange/prepare-exchange';
-import { saveExchangedCard } from '../exchange/save-exchanged-card';
 import type { Unsubscribe } from '../services/subscription';
 import { startDiscoverableMode, type DiscoverableMode } from './discoverable-mode';
 import { startDiscovery, type Discovery } from './discovery';
@@ -46,7 +44,6 @@ export function startNearby(account: AccountContext): Nearby {
   const incomingSessions = startIncomingSessions(account, discoverable, sessions);
   const codes = createExchangeCodes(account, discoverable);
   const exchangeListeners = new Set<(exchange: IncomingExchange) => void>();
-  const enqueueSave = createSerialQueue();
 
   const context: ExchangeContext = {
     account,
@@ -54,9 +51,8 @@ export function startNearby(account: AccountContext): Nearby {
     discovery,
     sessions,
     codes,
-    exchangeIds: createExchangeIds(account.services),
+    recorder: createExchangeRecorder(account),
     readOutgoingCard: createOutgoingCardReader(account),
-    saveCard: (card) => enqueueSave(() => saveExchangedCard(account, card)),
     reportIncomingExchange: (exchange) =>
       exchangeListeners.forEach((listener) => listener(exchange)),
   };
