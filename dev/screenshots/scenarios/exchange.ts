@@ -38,7 +38,7 @@ export const scenario: Scenario = {
     await ada.waitForText('You get their card, and they get yours.');
     await capture(ada, 'scanned-exchange');
     await ada.press('Swap cards');
-    await ben.waitForText('You met Ada Okafor again');
+    await ada.waitForText('Product designer');
 
     await ben.seed({ card: { headline: 'Head of design', company: 'Fjord Studio' } });
     await ben.press('Turn on and show my code');

@@ -4,6 +4,9 @@ export type PeerGridCell = string | null;
 /** The weight of a new sample once a signal has 1 / MIN_SAMPLE_WEIGHT samples. */
 const MIN_SAMPLE_WEIGHT = 0.1;
 
+/** Two rows of bubbles. */
+const MIN_GAP_COUNT_TO_COMPACT = 6;
+
 export interface SmoothedSignal {
   rssi: number;
   sampleCount: number;
@@ -19,7 +22,8 @@ export function smoothSignal(previous: SmoothedSignal | undefined, rssi: number)
 
 /**
  * A user who stays in `userIds` keeps their cell, so no bubble moves under a finger. New users
- * take the first free cells, in the order of `userIds`.
+ * take the first free cells, in the order of `userIds`. Only a grid of mostly gaps is compacted,
+ * as after a walk to another room, because its bubbles could otherwise all lie below the screen.
  */
 export function assignPeerGridCells(
   previousCells: readonly PeerGridCell[],
@@ -32,7 +36,10 @@ export function assignPeerGridCells(
     cells[freeIndex === -1 ? cells.length : freeIndex] = userId;
   }
   while (cells.at(-1) === null) cells.pop();
-  return cells;
+
+  const gapCount = cells.length - userIds.length;
+  const isMostlyGaps = gapCount >= MIN_GAP_COUNT_TO_COMPACT && gapCount > userIds.length;
+  return isMostlyGaps ? [...userIds] : cells;
 }
 
 /** Ignores case and accents. Every word of `query` must occur in `displayName`. */

@@ -7,6 +7,10 @@ import { useLoopProgress } from './use-loop-progress';
 const DRIFT_PERIOD_MS = 9_000;
 const AVATAR_FRACTION = 0.68;
 const LARGE_FONT_SCALE = 1.4;
+/** The column of each cell in a row. The first is raised, so the nearest person is top centre. */
+const COLUMN_INDEXES = [1, 0, 2];
+const LARGE_FONT_COLUMN_INDEXES = [0, 1];
+const STAGGER_FRACTION = 0.25;
 
 interface BubbleGridProps {
   /** Null leaves a cell empty. */
@@ -15,36 +19,55 @@ interface BubbleGridProps {
   onLongPress(peer: NearbyPeer): void;
 }
 
-/** All cells have one size, so a bubble that comes or goes moves no other. */
+/** A cell's position depends on its index alone, so a bubble that comes or goes moves no other. */
 export function BubbleGrid({ cells, onPress, onLongPress }: BubbleGridProps) {
-  const { width, fontScale } = useWindowDimensions();
   const driftProgress = useLoopProgress(DRIFT_PERIOD_MS);
-  const columnCount = fontScale >= LARGE_FONT_SCALE ? 2 : 3;
-  const cellWidth = Math.floor(
-    (Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg) / columnCount,
-  );
-  const avatarSize = Math.round(cellWidth * AVATAR_FRACTION);
-  const nameHeight = 2 * textVariants.smallStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
-  const cellStyle = { width: cellWidth, height: avatarSize + nameHeight + spacing.xxl };
+  const { avatarSize, gridHeight, getCellFrame } = useGridLayout(cells.length);
 
   return (
-    <View style={styles.grid}>
-      {cells.map((peer, cellIndex) => (
-        <View key={peer?.userId ?? `empty ${cellIndex}`} style={cellStyle}>
-          {peer && (
-            <PeerBubble
-              peer={peer}
-              avatarSize={avatarSize}
-              cellIndex={cellIndex}
-              driftProgress={driftProgress}
-              onPress={onPress}
-              onLongPress={onLongPress}
-            />
-          )}
-        </View>
-      ))}
+    <View style={{ height: gridHeight }}>
+      {cells.map(
+        (peer, cellIndex) =>
+          peer && (
+            <View key={peer.userId} style={[styles.cell, getCellFrame(cellIndex)]}>
+              <PeerBubble
+                peer={peer}
+                avatarSize={avatarSize}
+                cellIndex={cellIndex}
+                driftProgress={driftProgress}
+                onPress={onPress}
+                onLongPress={onLongPress}
+              />
+            </View>
+          ),
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexDirection: 'row', flexWrap: 'wrap' } });
+function useGridLayout(cellCount: number) {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const columnIndexes = fontScale >= LARGE_FONT_SCALE ? LARGE_FONT_COLUMN_INDEXES : COLUMN_INDEXES;
+  const columnCount = columnIndexes.length;
+  const width = (Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.lg) / columnCount;
+  const avatarSize = Math.round(width * AVATAR_FRACTION);
+  const nameHeight = 2 * textVariants.smallStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const height = avatarSize + nameHeight + spacing.xxl;
+
+  function getCellFrame(cellIndex: number) {
+    const indexInRow = cellIndex % columnCount;
+    const rowOffset =
+      Math.floor(cellIndex / columnCount) + (indexInRow === 0 ? 0 : STAGGER_FRACTION);
+    return {
+      width,
+      height,
+      top: rowOffset * height,
+      left: (columnIndexes[indexInRow] ?? 0) * width,
+    };
+  }
+
+  const gridHeight = (Math.ceil(cellCount / columnCount) + STAGGER_FRACTION) * height;
+  return { avatarSize, gridHeight, getCellFrame };
+}
+
+const styles = StyleSheet.create({ cell: { position: 'absolute' } });

@@ -4,6 +4,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 import type { IncomingExchange } from '../../../../client/exchange/exchange-context';
 import type { ExchangeResult } from '../../../../client/exchange/save-exchanged-card';
+import { useRecord } from '../../../hooks/use-records';
 import { useAccount } from '../../../providers/contexts';
 import { useToast } from '../../../providers/ToastProvider';
 import { Avatar } from '../../ui/elements/Avatar';
@@ -36,7 +37,7 @@ export function ExchangeListener() {
     if (isNewExchange) {
       void notificationAsync(NotificationFeedbackType.Success);
       showToast({
-        leading: <Avatar person={card} />,
+        leading: <ConnectionAvatar connectionId={connectionId} />,
         message: `You met ${card.displayName}${outcome === 'metAgain' ? ' again' : ''}`,
         action: { label: 'View', onPress },
       });
@@ -56,4 +57,10 @@ export function ExchangeListener() {
   useEffect(() => nearby.onIncomingExchange((exchange) => announceExchange(exchange)), [nearby]);
 
   return null;
+}
+
+/** Follows the record, because the photo arrives a moment after the card. */
+function ConnectionAvatar({ connectionId }: { connectionId: string }) {
+  const card = useRecord('connections', connectionId)?.cardSnapshot;
+  return card ? <Avatar person={card} /> : null;
 }

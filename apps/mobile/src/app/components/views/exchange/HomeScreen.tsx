@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useOwnProfile } from '../../../hooks/use-records';
 import { useAccount } from '../../../providers/contexts';
@@ -26,6 +27,11 @@ export function HomeScreen() {
   const hasPeers = useStore(discovery.store, (state) => state.peers.length > 0);
   const isUpdateNeeded = useStore(discovery.store, (state) => state.isUpdateNeeded);
   const isScanning = useStore(discovery.scan.store, (state) => state.isActive);
+  const hasBubbles = isOn && hasPeers;
+  const [query, setQuery] = useState('');
+  // While the user filters, the matches get all the height that the keyboard leaves.
+  const isFiltering = query !== '';
+  if (isFiltering && !hasBubbles) setQuery('');
 
   // My QR opens without Bluetooth too, because its Invite and Contact codes need none.
   async function showCode() {
@@ -45,19 +51,25 @@ export function HomeScreen() {
         />
       }
       footer={
-        <Button
-          icon={QrCodeIcon}
-          label={isOn ? 'Show my code' : 'Turn on and show my code'}
-          onPress={showCode}
-        />
+        !isFiltering && (
+          <Button
+            icon={QrCodeIcon}
+            label={isOn ? 'Show my code' : 'Turn on and show my code'}
+            onPress={showCode}
+          />
+        )
       }
     >
-      <EventBanner />
-      <BluetoothBanner />
-      <DiscoverableRow />
-      <KeyChangeReminder />
-      {isOn && hasPeers ? (
-        <NearbyPeople />
+      {!isFiltering && (
+        <>
+          <EventBanner />
+          <BluetoothBanner />
+          <DiscoverableRow />
+          <KeyChangeReminder />
+        </>
+      )}
+      {hasBubbles ? (
+        <NearbyPeople query={query} onQueryChange={setQuery} />
       ) : (
         <Radar
           title="No one nearby yet"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, matchesPeerName } from '@wellmet/core';
 import ArrowDownNarrowWide from 'lucide-react-native/icons/arrow-down-narrow-wide';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { NearbyPeer } from '../../../../client/nearby/advertiser-table';
 import { useAccount } from '../../../providers/contexts';
@@ -16,18 +16,23 @@ import { BubbleGrid } from './BubbleGrid';
 
 const MIN_PEER_COUNT_FOR_FILTER = 12;
 
-export function NearbyPeople() {
+interface NearbyPeopleProps {
+  query: string;
+  onQueryChange(query: string): void;
+}
+
+export function NearbyPeople({ query, onQueryChange }: NearbyPeopleProps) {
   const navigation = useNavigation();
   const { discovery } = useAccount().nearby;
   const { peers, grid } = useStore(discovery.store);
-  const [query, setQuery] = useState('');
   const [menuPeer, setMenuPeer] = useState<NearbyPeer>();
   const openScanConfirm = useCallback(
     (peer: NearbyPeer) => {
+      Keyboard.dismiss();
       navigation.navigate('ScanConfirm', { peer });
-      setQuery('');
+      onQueryChange('');
     },
-    [navigation],
+    [navigation, onQueryChange],
   );
 
   const peopleText = formatCount(peers.length, 'person', 'people');
@@ -46,7 +51,7 @@ export function NearbyPeople() {
               label="Filter by name"
               placeholder={`Search ${peopleText}`}
               query={query}
-              onQueryChange={setQuery}
+              onQueryChange={onQueryChange}
             />
           ) : (
             <>

@@ -1,18 +1,19 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useCardTheme } from '../../../providers/contexts';
-import { applyOpacity, colors, radii, spacing } from '../../../theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { useLoopProgress } from './use-loop-progress';
 
 const PULSE_PERIOD_MS = 4_800;
 const RING_PHASES = [0.1, 0.35, 0.6, 0.85];
 const MIN_SIZE = 132;
-const MAX_SIZE = 360;
-/** The height of Home's other content. */
-const RESERVED_HEIGHT = 450;
-const CENTER_FRACTION = 0.4;
+const MAX_SIZE = 300;
+const CENTER_FRACTION = 0.5;
+/** A ring starts behind the person, and fades out beyond the radar's own area. */
+const MIN_RING_SCALE = 0.35;
+const MAX_RING_SCALE = 1.5;
 
 interface RadarProps {
   title: string;
@@ -23,20 +24,25 @@ interface RadarProps {
 
 /** Rings around a person, which spread outward while the phone searches. Fills the free height. */
 export function Radar({ title, message, isSearching, renderCenter }: RadarProps) {
-  const { width, height } = useWindowDimensions();
+  const [size, setSize] = useState(0);
   const progress = useLoopProgress(PULSE_PERIOD_MS, isSearching);
-  const size = Math.max(
-    MIN_SIZE,
-    Math.min(MAX_SIZE, width - spacing.xxl, height - RESERVED_HEIGHT),
-  );
+  const centerSize = Math.min(sizes.avatarLarge, Math.round(size * CENTER_FRACTION));
 
   return (
     <View style={styles.container}>
-      <View aria-hidden style={[styles.rings, { width: size, height: size }]}>
-        {RING_PHASES.map((phase) => (
-          <RadarRing key={phase} phase={phase} progress={progress} isSearching={isSearching} />
-        ))}
-        {renderCenter(Math.round(size * CENTER_FRACTION))}
+      <View
+        aria-hidden
+        onLayout={(event) => setSize(event.nativeEvent.layout.height)}
+        style={styles.area}
+      >
+        {size > 0 && (
+          <View style={[styles.rings, { width: size, height: size }]}>
+            {RING_PHASES.map((phase) => (
+              <RadarRing key={phase} phase={phase} progress={progress} isSearching={isSearching} />
+            ))}
+            {renderCenter(centerSize)}
+          </View>
+        )}
       </View>
       <View aria-live="polite" style={styles.text}>
         <AppText role="heading" variant="heading" isCentered>
@@ -61,8 +67,8 @@ function RadarRing({ phase, progress, isSearching }: RadarRingProps) {
   const pulseStyle = useAnimatedStyle(() => {
     const fraction = (progress.get() + phase) % 1;
     return {
-      opacity: 1 - fraction,
-      transform: [{ scale: interpolate(fraction, [0, 1], [CENTER_FRACTION, 1.05]) }],
+      opacity: (1 - fraction) ** 1.5,
+      transform: [{ scale: interpolate(fraction, [0, 1], [MIN_RING_SCALE, MAX_RING_SCALE]) }],
     };
   });
   const backgroundColor = isSearching ? applyOpacity(accent, 0.45) : colors.transparent;
@@ -75,7 +81,15 @@ function RadarRing({ phase, progress, isSearching }: RadarRingProps) {
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  rings: { alignItems: 'center', justifyContent: 'center' },
+  area: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    minHeight: MIN_SIZE,
+    maxHeight: MAX_SIZE,
+    pointerEvents: 'none',
+  },
+  rings: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   ring: { borderRadius: radii.pill, borderWidth: 1.5, borderColor: colors.borderFocused },
   text: { gap: spacing.xs, maxWidth: 320 },
 });

@@ -32,6 +32,8 @@ export function ScanConfirmScreen({ navigation, route }: ScreenProps<'ScanConfir
 
   function handleScan(text: string) {
     if (isSwapping || isMenuOpen || bluetoothProblem || handledTextsRef.current.has(text)) return;
+    // Another code removes the "Try again" button, so the failed code must become scannable.
+    if (failure?.canRetry) handledTextsRef.current.clear();
     handledTextsRef.current.add(text);
     const payload = parseQrPayload(text);
     if (payload.type === 'exchange') void confirmExchange(payload);

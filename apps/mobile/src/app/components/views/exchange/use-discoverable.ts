@@ -6,8 +6,7 @@ import { useAccount } from '../../../providers/contexts';
 const PERMISSION_EXPLANATION: ConfirmOptions = {
   title: 'Find people nearby',
   message:
-    'Wellmet uses Bluetooth to swap cards, even with no signal. While you’re discoverable, ' +
-    'people nearby see your name and photo. Only someone who scans your code gets your card.',
+    'Wellmet uses Bluetooth, so it works with no signal. Only someone who scans your code gets your card.',
   confirmLabel: 'Continue',
   cancelLabel: 'Not now',
 };
