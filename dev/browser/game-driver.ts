@@ -15,15 +15,14 @@ export function storeGames(phone: PhoneDriver, gamesByName: Record<string, objec
   }, gamesByName);
 }
 
-/** Drags through `points`, in field units, on the game field named `label`. One point is a tap. */
+/** Drags through `points`, in field units, on the open game. One point is a tap. */
 export async function dragOnField(
   phone: PhoneDriver,
-  label: string,
   points: FieldPoint[],
   waitBeforeRelease?: () => Promise<void>,
 ): Promise<void> {
-  const box = await phone.frame.getByRole('img', { name: label, exact: true }).boundingBox();
-  if (!box) throw new Error(`no visible game field with label "${label}"`);
+  const box = await phone.frame.getByTestId('game-board').locator('> div').boundingBox();
+  if (!box) throw new Error('no game board is visible');
   const scale = box.width / GAME_FIELD.width;
   const { mouse } = phone.frame.page();
 

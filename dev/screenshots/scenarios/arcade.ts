@@ -24,8 +24,8 @@ type Capture = (name: string) => Promise<void>;
 
 const SEED = 7;
 const GARDEN = createSandGarden(SEED, 3);
-const PEBBLE_PUZZLE = createPebblePuzzle(SEED, 14);
-const STREAM_PUZZLE = createStreamPuzzle(SEED, 5);
+const PEBBLE_PUZZLE = createPebblePuzzle(SEED, 13);
+const STREAM_PUZZLE = createStreamPuzzle(SEED, 10);
 const NIGHT = createChimeNight(SEED, 2);
 const POND = createPondInProgress();
 
@@ -47,10 +47,10 @@ async function playSandRaking(phone: PhoneDriver, capture: Capture) {
     x: 180 + 130 * Math.sin(index / 3),
     y: index * 20,
   }));
-  await dragOnField(phone, 'Sand garden', wave);
-  for (const stone of GARDEN.stones) await dragOnField(phone, 'Sand garden', stone.markers);
+  await dragOnField(phone, wave);
+  for (const stone of GARDEN.stones) await dragOnField(phone, stone.markers);
   await capture('sand-raked');
-  for (const leaf of GARDEN.leaves) await dragOnField(phone, 'Sand garden', [leaf]);
+  for (const leaf of GARDEN.leaves) await dragOnField(phone, [leaf]);
   await capture('sand-complete');
   await phone.press('Next garden');
 }
@@ -60,8 +60,8 @@ async function playPondRings(phone: PhoneDriver, capture: Capture) {
   const [leaf] = POND.leaves;
   if (!pad || !leaf) throw new Error('POND has no pad or no leaf');
   const tapPoint = getPointOnCircle(leaf, 35, Math.atan2(leaf.y - pad.y, leaf.x - pad.x));
-  await dragOnField(phone, 'Pond', [tapPoint]);
-  await dragOnField(phone, 'Pond', [tapPoint]);
+  await dragOnField(phone, [tapPoint]);
+  await dragOnField(phone, [tapPoint]);
   await capture('pond-ripple');
   await phone.waitForText('Next pond');
   await capture('pond-complete');
@@ -91,7 +91,7 @@ async function playTurningStreams(phone: PhoneDriver, capture: Capture) {
     const turnCount = (TILE_SIDE_COUNT - tile.quarterTurns) % TILE_SIDE_COUNT;
     for (let turnIndex = 0; turnIndex < turnCount; turnIndex += 1)
       await tileButtons.nth(index).click();
-    if (index === 18) await capture('streams-flowing');
+    if (index === 30) await capture('streams-flowing');
   }
   await capture('streams-complete');
   await phone.press('Next meadow');
@@ -111,9 +111,7 @@ async function playChimeFinder(phone: PhoneDriver, capture: Capture) {
   await capture('chimes-tilted');
   await setRoll(0);
   for (const [index, chime] of NIGHT.chimes.entries()) {
-    await dragOnField(phone, 'Night sky', [chime], () =>
-      phone.waitForText(new RegExp(` ${index + 1} of `)),
-    );
+    await dragOnField(phone, [chime], () => phone.waitForText(new RegExp(` ${index + 1} of `)));
     if (index === 1) await capture('chimes-found');
   }
   await capture('chimes-complete');

@@ -6,6 +6,7 @@ export const pebbleColors = {
   headland: '#2A1F4F',
   shelf: ['#C99B6D', '#8A5F40'],
   shelfEdge: '#553623',
+  rope: '#D9B58A',
   glass: '#E4ECFF',
   glassTint: '#120F30',
   cork: ['#E2B880', '#A97542'],

@@ -13,12 +13,14 @@ export const sandColors = {
   marker: '#7A5A2E',
   moss: ['#9DB857', '#4F7A35'],
   mossFlower: '#FFF4F0',
+  /** One season for each garden, in turn. */
   leaves: [
     ['#F0653A', '#B3241F'],
+    ['#A5CC52', '#4E8A2E'],
     ['#F7A23B', '#D9541E'],
+    ['#D9568C', '#7D2350'],
   ],
-  leafVein: '#7A1A12',
+  leafVein: '#4D2412',
   rake: '#5E3A20',
   rakeHighlight: '#B98553',
-  celebration: ['#F0653A', '#F7A23B', '#B3241F'],
 } as const;

@@ -10,8 +10,8 @@ export const streamColors = {
   bankJoint: '#B7A37C',
   bankShadow: '#3F7F38',
   dryBed: '#6B4F38',
-  water: '#2FB4F0',
-  waterShallow: '#7ADCFF',
+  water: '#1F9BDB',
+  waterShallow: '#52C8F7',
   foam: '#F0FCFF',
   budLeaves: ['#A9C47A', '#6C8F4A'],
   flowers: [

@@ -1,10 +1,9 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ComponentType } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { PressableScale } from '../../ui/buttons/PressableScale';
 import { AppText } from '../../ui/elements/AppText';
-import { Badge } from '../../ui/elements/Badge';
+import { ProBadge } from '../billing/ProBadge';
 
 /** Above this text size, a title no longer fits half of a small screen. */
 const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
@@ -38,7 +37,7 @@ export function GameTile({ title, subtitle, Art, isWide, isLocked, onPress }: Ga
       </View>
       {isLocked && (
         <View style={styles.lock}>
-          <Badge icon={Lock} label="Pro" />
+          <ProBadge />
         </View>
       )}
     </PressableScale>

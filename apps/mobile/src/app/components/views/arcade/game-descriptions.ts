@@ -15,7 +15,7 @@ export interface GameDescription {
 export const SAND_RAKING: GameDescription = {
   title: 'Sand Raking',
   tagline: 'Draw in the sand',
-  hint: 'Circle each stone and sweep the leaves.',
+  hint: 'Rake around stones and over leaves.',
   rules:
     'Drag to rake. Follow the dots around each stone, and rake over the fallen leaves. The rest of the sand is yours to draw in.',
   levelName: 'Garden',
@@ -61,7 +61,7 @@ export const CHIME_FINDER: GameDescription = {
   tagline: 'Tilt toward the sound',
   hint: 'Tilt toward the sound. Louder is closer.',
   rules:
-    'Put on headphones and hold your phone at a comfortable angle: that becomes level. Then tilt to fly toward the sound, and hover where it is loudest.',
+    'Hold your phone at a comfortable angle: that becomes level. Then tilt to fly toward the sound, and hover where it is loudest.',
   levelName: 'Night',
   goalName: 'found',
   completionMessage: 'You found every chime tonight.',

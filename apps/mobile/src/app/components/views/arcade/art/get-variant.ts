@@ -1,7 +1,7 @@
 /** Cycles through `variants`. */
-export function getVariant<Variant>(
-  variants: readonly [Variant, ...Variant[]],
+export function getVariant<Variants extends readonly [unknown, ...unknown[]]>(
+  variants: Variants,
   index: number,
-): Variant {
-  return variants[index % variants.length] ?? variants[0];
+): Variants[number] {
+  return variants[index % variants.length];
 }

@@ -47,6 +47,7 @@ const CALIBRATION_PROMPT: PausePrompt = {
   icon: Headphones,
   title: 'Best with headphones',
   resumeLabel: 'Start listening',
+  requiresExplicitResume: true,
 };
 
 function getHint(isTiltAvailable: boolean, isMuted: boolean): string {
@@ -97,7 +98,7 @@ export function ChimeFinderScreen() {
     playHaptic('medium');
   });
 
-  function resetLevelPosition() {
+  function recalibrateTilt() {
     calibrateTilt();
     showToast({ message: 'This angle is now level.' });
   }
@@ -126,7 +127,7 @@ export function ChimeFinderScreen() {
               icon={Crosshair}
               label="Set this angle as level"
               isDisabled={!isTiltAvailable}
-              onPress={resetLevelPosition}
+              onPress={recalibrateTilt}
             />
           </>
         )

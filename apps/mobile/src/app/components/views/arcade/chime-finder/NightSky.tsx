@@ -1,8 +1,7 @@
 import type { ChimeNight, FieldPoint } from '@wellmet/core';
-import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
-import { useBoardScale } from '../frame/GameBoard';
+import { BoardTouchArea, useTouchConverter } from '../frame/BoardTouchArea';
 import { ChimeSprite, FireflySprite, SoundArcsSprite, SparkSprite } from './chime-sprites';
 
 const SPARK_LAGS_SECONDS = [0.16, 0.26, 0.36, 0.46];
@@ -16,32 +15,31 @@ interface NightSkyProps {
 }
 
 export function NightSky({ night, liveNight, touch, isAidEnabled }: NightSkyProps) {
-  const scale = useBoardScale();
+  const convertTouch = useTouchConverter();
   const touchGesture = Gesture.Pan()
     .withTestId('night-sky')
     .minDistance(0)
-    .onBegin(({ x, y }) => touch.set({ x: x / scale, y: y / scale }))
-    .onUpdate(({ x, y }) => touch.set({ x: x / scale, y: y / scale }))
+    .onBegin((event) => touch.set(convertTouch(event)))
+    .onUpdate((event) => touch.set(convertTouch(event)))
     .onFinalize(() => touch.set(null));
 
   return (
-    <GestureDetector gesture={touchGesture}>
-      <View accessible role="img" aria-label="Night sky" style={StyleSheet.absoluteFill}>
-        {night.chimes.map((chime, index) => (
-          <ChimeSprite
-            key={index}
-            liveNight={liveNight}
-            chime={chime}
-            index={index}
-            isFound={index < night.foundCount}
-          />
-        ))}
-        {SPARK_LAGS_SECONDS.map((lagSeconds) => (
-          <SparkSprite key={lagSeconds} liveNight={liveNight} lagSeconds={lagSeconds} />
-        ))}
-        {isAidEnabled && <SoundArcsSprite liveNight={liveNight} />}
-        <FireflySprite liveNight={liveNight} />
-      </View>
-    </GestureDetector>
+    <>
+      {night.chimes.map((chime, index) => (
+        <ChimeSprite
+          key={index}
+          liveNight={liveNight}
+          chime={chime}
+          index={index}
+          isFound={index < night.foundCount}
+        />
+      ))}
+      {SPARK_LAGS_SECONDS.map((lagSeconds) => (
+        <SparkSprite key={lagSeconds} liveNight={liveNight} lagSeconds={lagSeconds} />
+      ))}
+      {isAidEnabled && <SoundArcsSprite liveNight={liveNight} />}
+      <FireflySprite liveNight={liveNight} />
+      <BoardTouchArea gesture={touchGesture} label="Night sky" />
+    </>
   );
 }

@@ -12,10 +12,7 @@ const WINGS_PATH =
 
 /** A glass wind chime with a paper strip. */
 export function ChimeShape({ variantIndex }: { variantIndex: number }) {
-  const [lightColor, darkColor] = getVariant<readonly [string, string]>(
-    chimeColors.bells,
-    variantIndex,
-  );
+  const [lightColor, darkColor] = getVariant(chimeColors.bells, variantIndex);
   return (
     <>
       <Glow y={-6} radius={58} color={darkColor} opacity={0.6} />

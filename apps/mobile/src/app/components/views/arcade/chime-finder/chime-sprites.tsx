@@ -83,7 +83,7 @@ export function FireflySprite({ liveNight }: NightSpriteProps) {
       transform: [
         { translateX: firefly.x * scale },
         { translateY: firefly.y * scale },
-        { rotate: `${headingRadians.toFixed(3)}rad` },
+        { rotate: `${headingRadians}rad` },
       ],
     };
   });

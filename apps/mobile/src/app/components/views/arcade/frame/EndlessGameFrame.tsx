@@ -22,6 +22,8 @@ export interface PausePrompt {
   icon: Icon;
   title: string;
   resumeLabel: string;
+  /** Dismissing the dialog then leaves the game, instead of resuming it. */
+  requiresExplicitResume?: boolean;
 }
 
 const DEFAULT_PAUSE_PROMPT: PausePrompt = { icon: Pause, title: 'Paused', resumeLabel: 'Resume' };
@@ -106,7 +108,7 @@ export function EndlessGameFrame({
           title={pausePrompt.title}
           message={description.rules}
           illustration={<IconBadge icon={pausePrompt.icon} size={56} />}
-          onClose={pause.resumeGame}
+          onClose={pausePrompt.requiresExplicitResume ? navigation.goBack : pause.resumeGame}
         >
           <Button label={pausePrompt.resumeLabel} onPress={pause.resumeGame} />
           <Button label="Back to Arcade" variant="plain" onPress={navigation.goBack} />

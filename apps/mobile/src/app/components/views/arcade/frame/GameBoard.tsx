@@ -1,13 +1,25 @@
-import { createContext, useContext, useState, type ReactNode } from 'react';
+import { createContext, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutRectangle } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { useRequiredContext } from '../../../../providers/contexts';
 import { motion } from '../../../../theme';
 
-const BoardScaleContext = createContext(1);
+interface BoardLayout {
+  /** Points per board unit. */
+  scale: number;
+  /** The free space on each side of the board, in points. */
+  marginX: number;
+  marginY: number;
+}
 
-/** Points per board unit, inside a <GameBoard>. */
+const BoardLayoutContext = createContext<BoardLayout | null>(null);
+
+export function useBoardLayout(): BoardLayout {
+  return useRequiredContext(BoardLayoutContext, 'BoardLayoutContext');
+}
+
 export function useBoardScale(): number {
-  return useContext(BoardScaleContext);
+  return useBoardLayout().scale;
 }
 
 interface GameBoardProps {
@@ -21,25 +33,33 @@ interface GameBoardProps {
 
 /** Fits a board into the free space. `children` mount once that space is measured. */
 export function GameBoard({ width, height, level, children }: GameBoardProps) {
-  const [layout, setLayout] = useState<LayoutRectangle>();
-  const scale = layout && Math.min(layout.width / width, layout.height / height);
+  const [freeSpace, setFreeSpace] = useState<LayoutRectangle>();
+  const layout = useMemo(() => {
+    if (!freeSpace) return null;
+    const scale = Math.min(freeSpace.width / width, freeSpace.height / height);
+    return {
+      scale,
+      marginX: (freeSpace.width - width * scale) / 2,
+      marginY: (freeSpace.height - height * scale) / 2,
+    };
+  }, [freeSpace, width, height]);
 
   return (
     <View
       testID="game-board"
       onLayout={({ nativeEvent }) => {
         // A screen that another one covers can report an empty layout.
-        if (nativeEvent.layout.height > 0) setLayout(nativeEvent.layout);
+        if (nativeEvent.layout.height > 0) setFreeSpace(nativeEvent.layout);
       }}
       style={styles.container}
     >
-      {scale !== undefined && (
+      {layout && (
         <Animated.View
           key={level}
           entering={FadeIn.duration(motion.transitionDurationMs)}
-          style={[styles.board, { width: width * scale, height: height * scale }]}
+          style={[styles.board, { width: width * layout.scale, height: height * layout.scale }]}
         >
-          <BoardScaleContext value={scale}>{children}</BoardScaleContext>
+          <BoardLayoutContext value={layout}>{children}</BoardLayoutContext>
         </Animated.View>
       )}
     </View>

@@ -111,5 +111,5 @@ const styles = StyleSheet.create({
   header: { zIndex: 1, paddingVertical: spacing.sm },
   titles: { flex: 1 },
   content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
-  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

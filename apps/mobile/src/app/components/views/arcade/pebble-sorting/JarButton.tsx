@@ -8,7 +8,9 @@ import { useTransitionProgress } from '../art/use-transition-progress';
 import { useBoardScale } from '../frame/GameBoard';
 import { getPebbleKind } from './pebble-kinds';
 import { CorkShape, JarShape } from './pebble-shapes';
-import { getJarCellOrigin, JAR_CELL, JAR_CENTER, JAR_RADIUS } from './shelf-layout';
+import { getJarCellOrigin, JAR_CELL, JAR_CENTER, JAR_MOUTH, JAR_RADIUS } from './shelf-layout';
+
+const ARROW_PATH = 'M-20 -50L0 -30L20 -50';
 
 interface JarButtonProps {
   jar: PebbleJar;
@@ -64,11 +66,14 @@ export function JarButton({
     >
       <Sprite {...JAR_CENTER} radius={JAR_RADIUS}>
         <JarShape isHighlighted={isSelected || isSuggested} />
-        {isSuggested && (
-          <Stroke d="M-6 -62L0 -56L6 -62" color={pebbleColors.selection} width={2.5} />
-        )}
       </Sprite>
-      <Sprite {...JAR_CENTER} radius={JAR_RADIUS} style={corkStyle}>
+      {isSuggested && (
+        <Sprite {...JAR_MOUTH}>
+          <Stroke d={ARROW_PATH} color={pebbleColors.glassTint} width={20} />
+          <Stroke d={ARROW_PATH} color={pebbleColors.selection} width={10} />
+        </Sprite>
+      )}
+      <Sprite {...JAR_MOUTH} style={corkStyle}>
         <CorkShape />
       </Sprite>
     </Pressable>

@@ -1,5 +1,10 @@
 import { getTopRunLength, type PebbleJar } from '@wellmet/core';
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet } from 'react-native';
+import { applyOpacity } from '../../../../theme';
+import { pebbleColors } from '../../../../theme/pebble-sorting-colors';
 import { BoardLayer } from '../art/BoardLayer';
+import { useBoardLayout } from '../frame/GameBoard';
 import { JarButton } from './JarButton';
 import { ShelfPlank } from './pebble-shapes';
 import { PebbleSprite } from './PebbleSprite';
@@ -34,6 +39,8 @@ export function JarShelves({ jars, selectedIndex, suggestedIndex, onPressJar }: 
   const boardSize = getShelfBoardSize(jars.length);
   return (
     <>
+      <ShelfRope side="left" />
+      <ShelfRope side="right" />
       <BoardLayer {...boardSize}>
         {Array.from({ length: SHELF_ROW_COUNT }, (_, rowIndex) => (
           <ShelfPlank key={rowIndex} y={getShelfY(rowIndex)} width={boardSize.width} />
@@ -56,3 +63,24 @@ export function JarShelves({ jars, selectedIndex, suggestedIndex, onPressJar }: 
     </>
   );
 }
+
+/** Holds both shelves, and fades out toward the header. */
+function ShelfRope({ side }: { side: 'left' | 'right' }) {
+  const { scale, marginY } = useBoardLayout();
+  return (
+    <LinearGradient
+      colors={[applyOpacity(pebbleColors.rope, 0), pebbleColors.rope]}
+      locations={[0, 0.35]}
+      style={[
+        styles.rope,
+        {
+          [side]: 5 * scale,
+          top: -marginY,
+          height: marginY + getShelfY(SHELF_ROW_COUNT - 1) * scale,
+        },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ rope: { position: 'absolute', width: 2 } });

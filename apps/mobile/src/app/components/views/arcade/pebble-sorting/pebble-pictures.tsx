@@ -61,7 +61,11 @@ export function PebbleTileArt() {
               <PebbleShape pebbleId={pebbleId} />
             </Figure>
           ))}
-          {isJarSorted(pebbleIds) && <CorkShape />}
+          {isJarSorted(pebbleIds) && (
+            <Figure x={0} y={-47.7} radius={16}>
+              <CorkShape />
+            </Figure>
+          )}
         </Figure>
       ))}
       <Figure x={94} y={20} radius={18} angleDegrees={-14}>

@@ -68,18 +68,18 @@ export function JarShape({ isHighlighted }: { isHighlighted?: boolean }) {
   );
 }
 
-/** Drawn at the mouth of a JarShape of the same size. */
+/** The gap in the middle is where the jar's lip covers it. */
 export function CorkShape() {
   return (
     <>
       <ShadedPath
-        d="M-16 -56Q-16 -59 -13 -59H13Q16 -59 16 -56L15 -50H-15ZM-14.6 -45.5H14.6L14 -39H-14Z"
+        d="M-50 -26Q-50 -35 -41 -35H41Q50 -35 50 -26L47 -7H-47ZM-46 7H46L44 27H-44Z"
         colors={pebbleColors.cork}
       />
       <Stroke
-        d="M-9 -55h2M2 -53h3M9 -56h1M-5 -42h2M6 -43h2"
+        d="M-28 -23h6M6 -16h9M28 -26h3M-16 18h6M19 15h6"
         color={pebbleColors.shelfEdge}
-        width={0.9}
+        width={3}
         opacity={0.5}
       />
     </>
@@ -89,7 +89,6 @@ export function CorkShape() {
 export function ShelfPlank({ y, width }: { y: number; width: number }) {
   return (
     <G transform={`translate(0 ${y})`}>
-      <Path d={`M30 12h12v6l-12 9ZM${width - 30} 12h-12v6l12 9Z`} fill={pebbleColors.shelfEdge} />
       <Path d={`M8 -4H${width - 8}L${width} 3H0Z`} fill={pebbleColors.shelf[0]} />
       <ShadedPath
         d={`M0 3H${width}v7q0 3 -3 3H3q-3 0 -3 -3Z`}

@@ -7,7 +7,7 @@ export const PEBBLE_RADIUS = 23.5;
 export const SHELF_ROW_COUNT = 2;
 
 const MIN_BOARD_WIDTH = 280;
-const SHELF_OVERHANG = 5;
+const SHELF_OVERHANG = 9;
 /** Leaves room above a jar for a lifted pebble. */
 const JAR_CENTER_OFFSET = 120;
 const BOTTOM_PEBBLE_OFFSET = 53;
@@ -42,6 +42,7 @@ export function getJarCellOrigin(jarIndex: number, jarCount: number): FieldPoint
 
 /** Relative to the jar's cell. */
 export const JAR_CENTER = { x: JAR_CELL.width / 2, y: JAR_CENTER_OFFSET };
+export const JAR_MOUTH = { x: JAR_CENTER.x, y: JAR_CENTER.y - 70.6, radius: 23.7 };
 
 /** `slotIndex` 0 is the bottom of the jar. */
 export function getPebblePosition(

@@ -2,6 +2,7 @@ import { GAME_FIELD, getPondProgress, stepPond } from '@wellmet/core';
 import { SAVED_POND } from '../../../../../client/games/saved-games';
 import type { SoundSet } from '../../../../../client/services/audio-player';
 import { pondColors } from '../../../../theme/pond-rings-colors';
+import { getVariant } from '../art/get-variant';
 import { EndlessGameFrame } from '../frame/EndlessGameFrame';
 import { playHaptic } from '../frame/game-haptics';
 import { GameBoard } from '../frame/GameBoard';
@@ -26,6 +27,7 @@ export function PondRingsScreen() {
     isRunning: pause.isRunning,
   });
   const progress = getPondProgress(snapshot);
+  const lotusColors = getVariant(pondColors.lotuses, snapshot.level - 1);
 
   useOnIncrease(progress.completedCount, () => {
     sounds.playEffect('flowerBloomed');
@@ -40,11 +42,16 @@ export function PondRingsScreen() {
       pause={pause}
       sounds={sounds}
       backdrop={<PondBackdrop />}
-      celebrationColors={pondColors.celebration}
+      celebrationColors={lotusColors}
       onNextLevel={startNextLevel}
     >
       <GameBoard {...GAME_FIELD} level={snapshot.level}>
-        <PondSurface pond={snapshot} livePond={liveGame} sounds={sounds} />
+        <PondSurface
+          pond={snapshot}
+          livePond={liveGame}
+          lotusColors={lotusColors}
+          sounds={sounds}
+        />
       </GameBoard>
     </EndlessGameFrame>
   );

@@ -66,7 +66,7 @@ export function PondTileArt() {
         <LilyPadShape angleDegrees={150} />
       </Figure>
       <Figure x={140} y={58} radius={33}>
-        <BlossomShape colors={pondColors.lotus} />
+        <BlossomShape colors={pondColors.lotuses[0]} />
       </Figure>
       <Figure x={104} y={122} radius={18} angleDegrees={60}>
         <GoldenLeafShape />

@@ -3,10 +3,12 @@ import { artColors } from '../../../../theme/arcade-colors';
 import { pondColors } from '../../../../theme/pond-rings-colors';
 import { ShadedPath } from '../art/ShadedPath';
 import { Stroke } from '../art/Stroke';
-import { createCirclePath, createPetalRingPath } from '../art/svg-paths';
+import { createCirclePath } from '../art/svg-paths';
 
-const PAD_PATH = 'M0 -4L9 -44Q11 -50 18 -46.6A50 50 0 1 1 -14 -48Q-7 -50 -6 -44Z';
-const PAD_VEINS_PATH = createPetalRingPath(9, { length: 42, width: 0, angleDegrees: 22 });
+const PAD_PATH =
+  'M0 -10C2 -24 1 -47 14 -48C30 -48 44 -32 48 -16Q53 2 47 19Q41 37 24 45Q6 53 -13 49Q-33 44 -43 28Q-53 11 -49 -9C-46 -28 -32 -46 -17 -47C-5 -47 -3 -24 0 -10Z';
+const PAD_VEINS_PATH =
+  'M0 -6V40M0 -6Q14 12 27 33M0 -6Q-14 12 -28 31M0 -6Q22 -2 41 10M0 -6Q-22 -2 -42 8M0 -6Q18 -20 36 -22M0 -6Q-18 -20 -36 -22';
 const LEAF_PATH =
   'M0 -56C22 -36 36 -10 28 14C23 30 10 38 0 42C-12 36 -26 28 -29 10C-32 -14 -16 -34 0 -56Z';
 const LEAF_VEINS_PATH =
@@ -35,15 +37,10 @@ export function LilyPadShape({ angleDegrees }: { angleDegrees: number }) {
         strokeDasharray="90 22 40 27"
       />
       <G transform={`rotate(${angleDegrees})`}>
-        <ShadedPath
-          d={PAD_PATH}
-          colors={pondColors.pad}
-          stroke={pondColors.padVein}
-          strokeOpacity={0.55}
-          strokeWidth={1.6}
-        />
-        <Stroke d={PAD_VEINS_PATH} color={pondColors.padVein} width={1.3} opacity={0.4} />
+        <ShadedPath d={PAD_PATH} colors={pondColors.pad} />
+        <Stroke d={PAD_VEINS_PATH} color={pondColors.padVein} width={1.2} opacity={0.3} />
       </G>
+      <Stroke d="M-24 -20h0.1M-31 -10h0.1" color={pondColors.ripple} width={4.5} opacity={0.45} />
     </>
   );
 }

@@ -91,13 +91,20 @@ export function DriftingLeafSprite({
   );
 }
 
+interface LilyPadSpriteProps extends PondSpriteProps {
+  pad: FieldCircle;
+  isBloomed: boolean;
+  lotusColors: readonly string[];
+}
+
 /** Sways in the current, and rises as a ripple passes under it. */
 export function LilyPadSprite({
   livePond,
   index,
   pad,
   isBloomed,
-}: PondSpriteProps & { pad: FieldCircle; isBloomed: boolean }) {
+  lotusColors,
+}: LilyPadSpriteProps) {
   const amplitude = useReducedMotion() ? 0 : 1;
   const bloomStyle = useBloomStyle(isBloomed, { durationMs: 1_300, delayMs: 200 });
   const swayStyle = useAnimatedStyle(() => {
@@ -122,8 +129,8 @@ export function LilyPadSprite({
         <LilyPadShape angleDegrees={(pad.x * pad.y) % 360} />
       </Sprite>
       <Sprite {...pad} radius={pad.radius * 0.88} style={bloomStyle}>
-        <Glow radius={64} color={pondColors.lotus[2]} opacity={0.9} />
-        <BlossomShape colors={pondColors.lotus} />
+        <Glow radius={64} color={pondColors.ripple} opacity={0.9} />
+        <BlossomShape colors={lotusColors} />
       </Sprite>
     </>
   );

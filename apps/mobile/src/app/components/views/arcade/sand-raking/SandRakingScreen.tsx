@@ -3,6 +3,7 @@ import Wind from 'lucide-react-native/icons/wind';
 import type { SoundSet } from '../../../../../client/services/audio-player';
 import { sandColors } from '../../../../theme/sand-raking-colors';
 import { IconButton } from '../../../ui/buttons/IconButton';
+import { getVariant } from '../art/get-variant';
 import { EndlessGameFrame } from '../frame/EndlessGameFrame';
 import { playHaptic } from '../frame/game-haptics';
 import { GameBoard } from '../frame/GameBoard';
@@ -24,6 +25,7 @@ export function SandRakingScreen() {
   const sounds = useGameSounds(SOUND_SET, pause.isRunning);
   const garden = useSandGarden(pause.isRunning);
   const { seed, level, stones, leaves, furrows } = garden.snapshot;
+  const leafColors = getVariant(sandColors.leaves, level - 1);
 
   useOnIncrease(stones.filter(isStoneCircled).length, () => {
     sounds.playEffect('stoneCircled');
@@ -47,7 +49,7 @@ export function SandRakingScreen() {
       pause={pause}
       sounds={sounds}
       backdrop={<SandBackdrop />}
-      celebrationColors={sandColors.celebration}
+      celebrationColors={leafColors}
       actions={
         <IconButton
           icon={Wind}
@@ -59,7 +61,7 @@ export function SandRakingScreen() {
       onNextLevel={() => garden.updateGarden(() => createSandGarden(seed, level + 1))}
     >
       <GameBoard {...SAND_TRAY_SIZE} level={level}>
-        <SandTray garden={garden} sounds={sounds} />
+        <SandTray garden={garden} leafColors={leafColors} sounds={sounds} />
       </GameBoard>
     </EndlessGameFrame>
   );

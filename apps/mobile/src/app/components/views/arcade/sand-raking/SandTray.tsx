@@ -28,7 +28,13 @@ const WIND_LINES_PATH = Array.from(
   (_, index) => `M0 ${index * WIND_LINE_SPACING}q90 -10 180 0t180 0`,
 ).join('');
 
-export function SandTray({ garden, sounds }: { garden: LiveSandGarden; sounds: GameSounds }) {
+interface SandTrayProps {
+  garden: LiveSandGarden;
+  leafColors: readonly string[];
+  sounds: GameSounds;
+}
+
+export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
   const scale = useBoardScale();
   const rakeGesture = useRakeGesture(garden, sounds);
   const { furrows, stones, leaves } = garden.snapshot;
@@ -60,7 +66,7 @@ export function SandTray({ garden, sounds }: { garden: LiveSandGarden; sounds: G
             <StoneSprite key={index} stone={stone} />
           ))}
           {leaves.map((leaf, index) => (
-            <FallenLeafSprite key={index} leaf={leaf} index={index} />
+            <FallenLeafSprite key={index} leaf={leaf} colors={leafColors} />
           ))}
           <RakeSprite pose={garden.rakePose} />
         </View>

@@ -48,7 +48,7 @@ export function SandTileArt() {
         <StoneShape seed={4} />
       </Figure>
       <Figure x={32} y={44} radius={20} angleDegrees={-25}>
-        <MapleLeafShape variantIndex={0} />
+        <MapleLeafShape colors={sandColors.leaves[0]} />
       </Figure>
     </Backdrop>
   );

@@ -3,7 +3,6 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { artColors } from '../../../../theme/arcade-colors';
 import { sandColors } from '../../../../theme/sand-raking-colors';
-import { getVariant } from '../art/get-variant';
 import { ShadedPath } from '../art/ShadedPath';
 import { Stroke } from '../art/Stroke';
 import {
@@ -40,14 +39,11 @@ const RAKE_PATH = 'M-34 0H34M-26 0v13M-9 0v13M9 0v13M26 0v13M0 0V-56M-16 0L0 -20
 const DARK_GRAINS_PATH = createSpecklePath(1, 900, GAME_FIELD);
 const LIGHT_GRAINS_PATH = createSpecklePath(2, 600, GAME_FIELD);
 
-export function MapleLeafShape({ variantIndex }: { variantIndex: number }) {
+export function MapleLeafShape({ colors }: { colors: readonly string[] }) {
   return (
     <G transform="translate(0 8)">
       <Path d={MAPLE_PATH} transform="translate(4 6)" fill={artColors.shadow} fillOpacity={0.18} />
-      <ShadedPath
-        d={MAPLE_PATH}
-        colors={getVariant<readonly string[]>(sandColors.leaves, variantIndex)}
-      />
+      <ShadedPath d={MAPLE_PATH} colors={colors} />
       <Stroke d={MAPLE_VEINS_PATH} color={sandColors.leafVein} width={1.5} opacity={0.5} />
       <Stroke d="M0 0Q-2 20 6 36" color={sandColors.leafVein} width={3.5} />
     </G>

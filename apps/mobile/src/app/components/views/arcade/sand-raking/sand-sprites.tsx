@@ -43,30 +43,29 @@ export function StoneSprite({ stone }: { stone: SandStone }) {
   );
 }
 
-/** Once swept, it blows out over the nearer side of the garden. */
-export function FallenLeafSprite({
-  leaf,
-  index,
-}: {
+interface FallenLeafSpriteProps {
   leaf: SandGarden['leaves'][number];
-  index: number;
-}) {
+  colors: readonly string[];
+}
+
+/** Once swept, it blows out over the nearer side of the garden. */
+export function FallenLeafSprite({ leaf, colors }: FallenLeafSpriteProps) {
   const scale = useBoardScale();
   const progress = useTransitionProgress(leaf.isSwept, { durationMs: 1_400 });
-  const restDegrees = leaf.x * leaf.y;
+  const restDegrees = (leaf.x * leaf.y) % 360;
   const direction = leaf.x < GAME_FIELD.width / 2 ? -1 : 1;
   const flightStyle = useAnimatedStyle(() => ({
     opacity: 1 - progress.get() ** 4,
     transform: [
       { translateX: direction * 150 * scale * progress.get() ** 2 },
       { translateY: -90 * scale * progress.get() },
-      { rotate: `${(restDegrees % 360) + direction * 300 * progress.get()}deg` },
+      { rotate: `${restDegrees + direction * 300 * progress.get()}deg` },
       { scale: 1 + 0.7 * progress.get() },
     ],
   }));
   return (
     <Sprite x={leaf.x} y={leaf.y} radius={leaf.radius * 1.2} style={flightStyle}>
-      <MapleLeafShape variantIndex={index} />
+      <MapleLeafShape colors={colors} />
     </Sprite>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { streamColors } from '../../../../theme/turning-streams-colors';
 import { BlossomShape } from '../art/BlossomShape';
 import { getVariant } from '../art/get-variant';
@@ -10,22 +10,29 @@ import { createCirclePath, createPetalRingPath } from '../art/svg-paths';
 /** A tile's side in the units of its shapes. */
 export const TILE_SIZE = 100;
 
-/** The middle of each side, clockwise from the top; slightly outside, so that no seam shows. */
-const SIDE_POINTS = ['0 -50.6', '50.6 0', '0 50.6', '-50.6 0'];
+/** How far each layer extends from the centre. Overlapping the next tile hides the seam. */
+const BANK_EXTENT = 50.4;
+const BED_EXTENT = 51.6;
+const WATER_EXTENT = 52.6;
+/** Glints on either side of a channel's centre line. */
+const GLINTS = [
+  { transform: 'translate(5 -5)', strokeDasharray: '0 17 12 22 6 50' },
+  { transform: 'translate(-5 5)', strokeDasharray: '0 33 7 25 14 50' },
+];
 const BUD_LEAVES_PATH = createPetalRingPath(5, { length: 24, width: 10, angleDegrees: 0 });
 const SPRAY_PATH = createPetalRingPath(8, {
-  length: 19,
+  length: 16,
   width: 5,
   angleDegrees: 0,
   isRounded: true,
 });
 
-const getFlowerColors = (variantIndex: number) =>
-  getVariant<readonly string[]>(streamColors.flowers, variantIndex);
+const getFlowerColors = (variantIndex: number) => getVariant(streamColors.flowers, variantIndex);
 
 /** Two openings are joined by a curve; any other number meet in the centre. */
-function createChannelPath(sides: readonly number[]): string {
-  const points = sides.map((side) => SIDE_POINTS[side]);
+function createChannelPath(sides: readonly number[], extent: number): string {
+  const sidePoints = [`0 ${-extent}`, `${extent} 0`, `0 ${extent}`, `${-extent} 0`];
+  const points = sides.map((side) => sidePoints[side]);
   if (points.length === 2) return `M${points[0]}Q0 0 ${points[1]}`;
   return points.map((point) => `M0 0L${point}`).join('');
 }
@@ -35,7 +42,7 @@ interface ChannelProps {
 }
 
 export const DryChannelShape = memo(function DryChannelShape({ sides }: ChannelProps) {
-  const channel = { d: createChannelPath(sides), strokeLinecap: 'butt' } as const;
+  const channel = { d: createChannelPath(sides, BANK_EXTENT), strokeLinecap: 'butt' } as const;
   const hasBasin = sides.length === 1;
   return (
     <>
@@ -46,25 +53,34 @@ export const DryChannelShape = memo(function DryChannelShape({ sides }: ChannelP
       {hasBasin && (
         <Circle r={31} fill={streamColors.dryBed} stroke={streamColors.bank} strokeWidth={8} />
       )}
-      <Stroke {...channel} color={streamColors.dryBed} width={26} />
+      <Stroke
+        {...channel}
+        d={createChannelPath(sides, BED_EXTENT)}
+        color={streamColors.dryBed}
+        width={26}
+      />
     </>
   );
 });
 
 export const WaterShape = memo(function WaterShape({ sides }: ChannelProps) {
-  const channel = { d: createChannelPath(sides), strokeLinecap: 'butt' } as const;
+  const channel = { d: createChannelPath(sides, WATER_EXTENT), strokeLinecap: 'butt' } as const;
   return (
     <>
       {sides.length === 1 && <Circle r={27.5} fill={streamColors.water} />}
       <Stroke {...channel} color={streamColors.water} width={27} />
-      <Stroke {...channel} color={streamColors.waterShallow} width={13} opacity={0.6} />
-      <Stroke
-        {...channel}
-        color={streamColors.foam}
-        width={3}
-        opacity={0.85}
-        strokeDasharray="0 16 14 6 4 10"
-      />
+      <Stroke {...channel} color={streamColors.waterShallow} width={20} />
+      {GLINTS.map(({ transform, strokeDasharray }) => (
+        <G key={transform} transform={transform}>
+          <Stroke
+            {...channel}
+            color={streamColors.foam}
+            width={1.8}
+            opacity={0.7}
+            strokeDasharray={strokeDasharray}
+          />
+        </G>
+      ))}
     </>
   );
 });
@@ -72,22 +88,22 @@ export const WaterShape = memo(function WaterShape({ sides }: ChannelProps) {
 export function SpringShape() {
   return (
     <>
-      <Circle r={43} fill={streamColors.bankShadow} fillOpacity={0.5} />
+      <Circle r={38} fill={streamColors.bankShadow} fillOpacity={0.5} />
       <ShadedPath
-        d={createCirclePath(36)}
+        d={createCirclePath(31)}
         colors={[streamColors.waterShallow, streamColors.water]}
         stroke={streamColors.bank}
         strokeWidth={9}
       />
       <Stroke
-        d={createCirclePath(36)}
+        d={createCirclePath(31)}
         color={streamColors.bankJoint}
         width={9}
-        strokeDasharray="1.4 17.45"
+        strokeDasharray="1.2 15"
         strokeLinecap="butt"
       />
       <Stroke
-        d={createCirclePath(25)}
+        d={createCirclePath(22)}
         color={streamColors.foam}
         width={3}
         strokeDasharray="0.1 9.7"
