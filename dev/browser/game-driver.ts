@@ -15,19 +15,25 @@ export function storeGames(phone: PhoneDriver, gamesByName: Record<string, objec
   }, gamesByName);
 }
 
+interface DragOptions {
+  /** The width of the board's border around the field, in field units. */
+  rimWidth?: number;
+  waitBeforeRelease?(): Promise<void>;
+}
+
 /** Drags through `points`, in field units, on the open game. One point is a tap. */
 export async function dragOnField(
   phone: PhoneDriver,
   points: FieldPoint[],
-  waitBeforeRelease?: () => Promise<void>,
+  { rimWidth = 0, waitBeforeRelease }: DragOptions = {},
 ): Promise<void> {
   const box = await phone.frame.getByTestId('game-board').locator('> div').boundingBox();
   if (!box) throw new Error('no game board is visible');
-  const scale = box.width / GAME_FIELD.width;
+  const scale = box.width / (GAME_FIELD.width + 2 * rimWidth);
   const { mouse } = phone.frame.page();
 
   for (const [index, { x, y }] of points.entries()) {
-    await mouse.move(box.x + x * scale, box.y + y * scale);
+    await mouse.move(box.x + (rimWidth + x) * scale, box.y + (rimWidth + y) * scale);
     if (index === 0) await mouse.down();
   }
   await waitBeforeRelease?.();

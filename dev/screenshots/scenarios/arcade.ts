@@ -8,6 +8,7 @@ import {
   getPointOnCircle,
   solvePebbleJars,
   TILE_SIDE_COUNT,
+  type FieldPoint,
 } from '@wellmet/core';
 import {
   SAVED_CHIME_NIGHT,
@@ -42,15 +43,16 @@ function createPondInProgress() {
 }
 
 async function playSandRaking(phone: PhoneDriver, capture: Capture) {
+  const rakeThrough = (points: FieldPoint[]) => dragOnField(phone, points, { rimWidth: 9 });
   await capture('sand-new');
   const wave = Array.from({ length: 28 }, (_, index) => ({
     x: 180 + 130 * Math.sin(index / 3),
     y: index * 20,
   }));
-  await dragOnField(phone, wave);
-  for (const stone of GARDEN.stones) await dragOnField(phone, stone.markers);
+  await rakeThrough(wave);
+  for (const stone of GARDEN.stones) await rakeThrough(stone.markers);
   await capture('sand-raked');
-  for (const leaf of GARDEN.leaves) await dragOnField(phone, [leaf]);
+  for (const leaf of GARDEN.leaves) await rakeThrough([leaf]);
   await capture('sand-complete');
   await phone.press('Next garden');
 }
@@ -111,7 +113,9 @@ async function playChimeFinder(phone: PhoneDriver, capture: Capture) {
   await capture('chimes-tilted');
   await setRoll(0);
   for (const [index, chime] of NIGHT.chimes.entries()) {
-    await dragOnField(phone, [chime], () => phone.waitForText(new RegExp(` ${index + 1} of `)));
+    await dragOnField(phone, [chime], {
+      waitBeforeRelease: () => phone.waitForText(new RegExp(` ${index + 1} of `)),
+    });
     if (index === 1) await capture('chimes-found');
   }
   await capture('chimes-complete');

@@ -30,8 +30,10 @@ export function GameTile({ title, subtitle, Art, isWide, isLocked, onPress }: Ga
     >
       <TilePicture Art={Art} aspectRatio={isWide ? 2.5 : 1.25} />
       <View style={styles.text}>
-        <AppText variant="smallStrong">{title}</AppText>
-        <AppText variant="caption" tone="muted">
+        <AppText variant="smallStrong" isCentered>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="muted" isCentered>
           {subtitle}
         </AppText>
       </View>
@@ -72,8 +74,7 @@ const styles = StyleSheet.create({
   },
   fullWidthTile: { flexBasis: '100%' },
   text: {
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.xs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },

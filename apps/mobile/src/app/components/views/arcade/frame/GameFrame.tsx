@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -7,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IS_GAME_SOUND_MUTED } from '../../../../../client/games/game-preferences';
 import { useCardTheme } from '../../../../providers/contexts';
-import { sizes, spacing } from '../../../../theme';
+import { colors, sizes, spacing } from '../../../../theme';
 import { IconButton } from '../../../ui/buttons/IconButton';
 import { AppText } from '../../../ui/elements/AppText';
 import { GradientBackground } from '../../../ui/layout/GradientBackground';
@@ -15,6 +16,12 @@ import { useGamePreference } from './use-game-preference';
 
 /** A game cannot scroll, so larger text would take the board's space. */
 const MAX_FONT_SCALE = 1.3;
+
+/** Darkens a backdrop behind the header and the hint, to keep their text legible. */
+const SCRIM_GRADIENT = {
+  colors: [colors.surface, colors.transparent, colors.transparent, colors.scrim, colors.surface],
+  locations: [0, 0.2, 0.72, 0.85, 1],
+} as const;
 
 export interface GameFrameProps {
   title: string;
@@ -43,6 +50,7 @@ export function GameFrame({ title, status, hint, backdrop, toolbar, children }: 
     <View onAccessibilityEscape={navigation.goBack} style={styles.screen}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
         {backdrop ?? <GradientBackground theme={theme} />}
+        {backdrop ? <LinearGradient {...SCRIM_GRADIENT} style={StyleSheet.absoluteFill} /> : null}
       </View>
       <View
         style={[

@@ -36,13 +36,18 @@ interface SandTrayProps {
 
 export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
   const scale = useBoardScale();
-  const rakeGesture = useRakeGesture(garden, sounds);
+  const rakeGesture = useRakeGesture(garden, sounds, RIM_WIDTH);
   const { furrows, stones, leaves } = garden.snapshot;
 
   return (
-    <View style={[styles.rim, { padding: RIM_WIDTH * scale }]}>
-      <GestureDetector gesture={rakeGesture}>
-        <View accessible role="img" aria-label="Sand garden" style={styles.sand}>
+    <GestureDetector gesture={rakeGesture}>
+      <View
+        accessible
+        role="img"
+        aria-label="Sand garden"
+        style={[styles.rim, { padding: RIM_WIDTH * scale }]}
+      >
+        <View style={styles.sand}>
           <BoardLayer {...GAME_FIELD}>
             <ShadedPath d={FIELD_PATH} colors={sandColors.sand} />
             <Stroke d={WIND_LINES_PATH} color={sandColors.grooveShadow} width={2} opacity={0.13} />
@@ -53,13 +58,13 @@ export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
           {/* A layer of its own, so that a drag redraws none of the finished furrows. */}
           <BoardLayer {...GAME_FIELD}>
             <LiveFurrow path={garden.furrowPath} />
-            <LiveStroke path={garden.markersPath} stroke={sandColors.marker} strokeWidth={5} />
           </BoardLayer>
           {stones.map((stone, index) => (
             <StoneRingsSprite key={index} stone={stone} />
           ))}
           <BoardLayer {...GAME_FIELD}>
             <SandGrains />
+            <LiveStroke path={garden.markersPath} stroke={sandColors.marker} strokeWidth={5} />
           </BoardLayer>
           <View style={[StyleSheet.absoluteFill, styles.rimShadow]} />
           {stones.map((stone, index) => (
@@ -70,8 +75,8 @@ export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
           ))}
           <RakeSprite pose={garden.rakePose} />
         </View>
-      </GestureDetector>
-    </View>
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -7,14 +7,21 @@ import { useBoardScale } from '../frame/GameBoard';
 import type { GameSounds } from '../frame/use-game-sounds';
 import type { LiveSandGarden } from './use-sand-garden';
 
-export function useRakeGesture({ updateGarden }: LiveSandGarden, sounds: GameSounds): PanGesture {
+/** For the whole tray, so that a drag can start on its rim. Runs on the JavaScript thread. */
+export function useRakeGesture(
+  { updateGarden }: LiveSandGarden,
+  sounds: GameSounds,
+  rimWidth: number,
+): PanGesture {
   const { clock } = useServices();
   const scale = useBoardScale();
   const rakingSound = useMemo(() => createRakingSound(clock, sounds), [clock, sounds]);
   useEffect(() => rakingSound.stop, [rakingSound]);
 
   const dragRake = ({ x, y }: FieldPoint) =>
-    updateGarden((garden) => moveRake(garden, { x: x / scale, y: y / scale }));
+    updateGarden((garden) =>
+      moveRake(garden, { x: x / scale - rimWidth, y: y / scale - rimWidth }),
+    );
 
   return Gesture.Pan()
     .withTestId('rake')
