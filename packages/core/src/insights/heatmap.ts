@@ -2,9 +2,9 @@ import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { subWeeks } from 'date-fns/subWeeks';
+import { DAY_MS } from '../common';
 import type { Connection } from '../connections/connection';
 import type { Meetup } from '../connections/meetup';
-import { countTimesUntil, sortTimes } from './sorted-times';
 
 const WEEK_COUNT = 26;
 const DAYS_PER_WEEK = 7;
@@ -42,8 +42,17 @@ export function computeHeatmap(
     meetupCount: 0,
     connections: new Set(),
   }));
-  const boundaries = sortTimes([...days.map((day) => day.startMs), getDayStartMs(days.length)]);
-  const findDay = (dateTime: string) => days[countTimesUntil(boundaries, Date.parse(dateTime)) - 1];
+  const midnightsMs = [...days.map((day) => day.startMs), getDayStartMs(days.length)];
+  const firstMidnightMs = getDayStartMs(0);
+
+  /** A local day can last 23 or 25 hours, so division finds only the nearest midnight. */
+  function findDay(dateTime: string): HeatmapDay | undefined {
+    const timeMs = Date.parse(dateTime);
+    const nearestIndex = Math.round((timeMs - firstMidnightMs) / DAY_MS);
+    const midnightMs = midnightsMs[nearestIndex];
+    if (midnightMs === undefined) return undefined;
+    return days[timeMs < midnightMs ? nearestIndex - 1 : nearestIndex];
+  }
 
   const connectionsById = new Map<string, Connection>();
   for (const connection of connections) {

@@ -5,9 +5,9 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { toIsoDateTime } from '../common';
 import type { Connection } from '../connections/connection';
 import { canNeedFollowUp, getFollowUpDueMs } from '../insights/follow-ups';
-import { countTimesUntil, sortTimes } from '../insights/sorted-times';
 import type { Nudge } from './nudge';
 import type { OpenReminder } from './open-reminders';
+import { countTimesUntil, sortTimes } from './sorted-times';
 
 const NUDGE_LOCAL_HOUR = 11;
 const DAYTIME_START_HOUR = 9;

@@ -7,7 +7,7 @@ import type { ReminderFields } from './reminder-state';
 
 const MAX_NOTE_LENGTH = 500;
 
-export interface ReminderFormValues extends Pick<Reminder, 'repeat' | 'note'> {
+interface ReminderFormValues extends Pick<Reminder, 'repeat' | 'note'> {
   dueMs: number;
 }
 

@@ -5,7 +5,7 @@ import { getNextDueAt } from './reminder-dates';
 /** What the user sets in the editor. */
 export type ReminderFields = Pick<Reminder, 'dueAt' | 'repeat' | 'note'>;
 
-export type ReminderEvent =
+type ReminderEvent =
   | { type: 'fire'; nowMs: number }
   | { type: 'complete'; nowMs: number }
   | { type: 'snooze'; untilMs: number }

@@ -1,5 +1,5 @@
 /** Epoch milliseconds in ascending order. */
-export type SortedTimes = Float64Array;
+type SortedTimes = Float64Array;
 
 export function sortTimes(timesMs: readonly number[]): SortedTimes {
   return new Float64Array(timesMs).sort();
