@@ -37,8 +37,8 @@ export const scenario: Scenario = {
       (durationMs) => window.previewHost.world.clock.jump(durationMs),
       2 * DAY_MS,
     );
-    await page.getByLabel('Cold start on tap').dispatchEvent('click');
-    await page.getByText('Follow up with Inês Almeida').dispatchEvent('click');
+    await page.getByLabel('Cold start on tap').click();
+    await page.getByText('Follow up with Inês Almeida').click();
     await ada.waitForText('View card first');
     await capture(ada, 'notification-tapped');
     await ada.press('Snooze');
