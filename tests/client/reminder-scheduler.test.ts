@@ -7,6 +7,7 @@ import { completeReminder } from '@wellmet/mobile/src/client/reminders/complete-
 import { getNotificationTarget } from '@wellmet/mobile/src/client/reminders/get-notification-target';
 import { saveReminders } from '@wellmet/mobile/src/client/reminders/save-reminders';
 import { snoozeReminder } from '@wellmet/mobile/src/client/reminders/snooze-reminder';
+import { createSession } from '@wellmet/mobile/src/client/session/session';
 import { describe, expect, it, vi } from 'vitest';
 import { INES, START_MS, startReminderPhone } from '../support/reminder-phone';
 
@@ -216,6 +217,15 @@ describe('clearNotifications', () => {
     phone.account.close();
     await clearNotifications(phone.fakes);
     expect(notifications.store.getState()).toEqual({ pending: [], delivered: [] });
+  });
+
+  it('runs at sign-out', async () => {
+    const { phone, notifications } = await startWithReminder();
+    phone.account.close();
+    const session = createSession(phone.fakes);
+    await session.reload();
+    await session.signOut();
+    expect(await notifications.getPending()).toEqual([]);
   });
 
   it('leaves nothing from a reconciliation in flight', async () => {

@@ -32,6 +32,22 @@ it('shows a free user the Paywall instead of Insights', async () => {
   expect(ada.screen.getByRole('heading', { name: 'Wellmet Pro' })).toBeOnTheScreen();
 });
 
+it('opens Insights after a purchase on its Paywall', async () => {
+  const ada = await openInsights(false);
+  await ada.press('Start 7-day free trial');
+  expect(ada.screen.getByRole('heading', { name: 'Follow up' })).toBeOnTheScreen();
+});
+
+it('asks for the permission that nudges need', async () => {
+  const { ada, notifications } = await launchApp();
+  notifications.permission.status = 'undetermined';
+  await ada.restart();
+  await ada.press('Connections');
+  await ada.press('Insights');
+  await ada.press('Turn on notifications');
+  expect((await notifications.getPending())[0].kind).toBe('nudge');
+});
+
 it('shows the people of a tapped day', async () => {
   const ada = await openInsights(true, [{ ...INES, isFollowUpMuted: true }, JONAS]);
   await ada.press('Nov 3, 2026: 1 new person');

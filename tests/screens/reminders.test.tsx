@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, toIsoDateTime } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { buildReminder } from '@wellmet/dev/sample-data/sample-reminders';
+import { RemindersScreen } from '@wellmet/mobile/src/app/components/views/reminders/RemindersScreen';
 import { createAppWorld } from '../support/app-world';
 
 const START_MS = Date.parse('2027-01-11T10:00');
@@ -52,12 +53,34 @@ describe('the editor', () => {
     expect(notifications.deliveryLog).toMatchObject([{ body: 'Book a table' }]);
   });
 
+  it('sets one reminder for each of several connectionIds', async () => {
+    const { world, ada } = await openReminders([], {
+      records: { connections: [INES, buildConnection('Jonas')] },
+    });
+    const { navigation } = ada.screen.UNSAFE_getByType(RemindersScreen).props;
+    await world.runAction(() =>
+      navigation.navigate('ReminderEditor', { connectionIds: ['ines', 'jonas'] }),
+    );
+    await ada.press('Save reminder');
+    expect(await ada.readRecords('reminders')).toMatchObject([
+      { connectionId: 'ines' },
+      { connectionId: 'jonas' },
+    ]);
+  });
+
   it('refuses a time that has passed', async () => {
     const { ada } = await openEditor();
     await pickCustomTime(ada, '2027-01-11T09:00');
     await ada.press('Save reminder');
     expect(ada.screen.getByText('That time has passed. Pick a later one.')).toBeOnTheScreen();
     expect(await ada.readRecords('reminders')).toEqual([]);
+  });
+
+  it('refuses a note of 501 characters', async () => {
+    const { ada } = await openEditor();
+    await ada.fill('Reminder note', 'a'.repeat(501));
+    await ada.press('Save reminder');
+    expect(ada.screen.getByText('Use 500 characters or fewer. This has 501.')).toBeOnTheScreen();
   });
 
   it('keeps the note on screen when the save fails', async () => {

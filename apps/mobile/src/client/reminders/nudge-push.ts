@@ -9,7 +9,7 @@ import type { AccountContext } from '../account/account-context';
 import { getLastNudgeMs, saveNudgeTimes } from './nudge-times';
 
 /** Sends each scheduled nudge to the account's other phones when it falls due, where push exists. */
-export interface NudgeSender {
+interface NudgeSender {
   /** Call after each reconciliation. Never rejects: local notifications do not depend on push. */
   updateSchedule(nudges: readonly Nudge[], nowMs: number): Promise<void>;
 }

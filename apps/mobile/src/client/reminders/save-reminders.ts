@@ -1,7 +1,7 @@
 import { applyReminderEvent, CodedError, type ReminderFields } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
-export interface ReminderTarget {
+interface ReminderTarget {
   reminderId: string;
   connectionId: string;
 }
