@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount, type Connection } from '@wellmet/core';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { CONNECTION_SORT_ORDER } from '../../../../client/connections/sort-order';
 import { useLocalValue } from '../../../hooks/use-records';
@@ -19,12 +19,13 @@ import { getSelectionScreenProps } from './selection-screen-props';
 import { useConnectionSearch } from './use-connection-search';
 import { useConnectionSelection } from './use-connection-selection';
 import { useFilteredConnections, type ConnectionFilter } from './use-filtered-connections';
+import { useValueWhileFocused } from './use-value-while-focused';
 import { useVisibleConnections } from './use-visible-connections';
 
 export function ConnectionsScreen() {
   const navigation = useNavigation();
-  // Deferred, so that typing a note on the screen above never waits for this list to be sorted.
-  const connections = useDeferredValue(useVisibleConnections());
+  // A note that saves on the screen above must not sort and render this list each time.
+  const connections = useValueWhileFocused(useVisibleConnections());
   const sortOrder = useLocalValue(CONNECTION_SORT_ORDER);
   const [filter, setFilter] = useState<ConnectionFilter>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
