@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 
 // FlashList otherwise keeps the first visible row in view, which hides a row added above it.
@@ -12,7 +12,7 @@ export function RowList<Item>(listProps: FlashListProps<Item> & { ref?: Ref<Flas
     <FlashList
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}
