@@ -8,6 +8,7 @@ import { placeSchema } from '../places/place';
 import { profileSchema } from '../profile/profile';
 import { recommendationSchema } from '../recommendations/recommendation';
 import { reminderSchema } from '../reminders/reminder';
+import { recoveredRecordSchema } from '../sync/recovered-record';
 
 /** Every kind of record that an account stores and sync copies. The keys are in storage keys. */
 export const COLLECTION_SCHEMAS = {
@@ -20,6 +21,7 @@ export const COLLECTION_SCHEMAS = {
   reminders: reminderSchema,
   recommendations: recommendationSchema,
   places: placeSchema,
+  recoveredRecords: recoveredRecordSchema,
 };
 
 export type CollectionName = keyof typeof COLLECTION_SCHEMAS;

@@ -10,6 +10,8 @@ export interface StoredRecord<Value> {
   serverRevision: number;
   isPending: boolean;
   isDeleted: boolean;
+  /** Values sent as `serverRevision + 1` without a response. The server accepts at most one. */
+  unconfirmedWrites?: { id: string; value: Value | null }[];
 }
 
 export function createStoredRecordSchema<Value>(
@@ -21,6 +23,9 @@ export function createStoredRecordSchema<Value>(
     serverRevision: z.number(),
     isPending: z.boolean(),
     isDeleted: z.boolean(),
+    unconfirmedWrites: z
+      .array(z.object({ id: z.string(), value: valueSchema.nullable() }))
+      .optional(),
   });
 }
 
@@ -37,5 +42,8 @@ export function applyLocalEdit<Value>(
     serverRevision: previous?.serverRevision ?? 0,
     isPending: true,
     isDeleted: value === null,
+    unconfirmedWrites: previous?.unconfirmedWrites?.map((write) =>
+      value === null ? { id: write.id, value: null } : write,
+    ),
   };
 }

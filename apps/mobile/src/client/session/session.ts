@@ -1,5 +1,10 @@
 import { CodedError, getErrorCode } from '@wellmet/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  eraseLocalData,
+  resumeErasure,
+  type ErasureScope,
+} from '../account-deletion/erase-local-data';
 import { startAccount, type Account } from '../account/account';
 import { loadAccountContext } from '../account/account-context';
 import { clearNotifications } from '../reminders/clear-notifications';
@@ -13,6 +18,7 @@ export type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; account: Account; providerDisplayName?: string }
+  | { status: 'erased'; scope: ErasureScope }
   | { status: 'failed'; cause: 'newerFormat' | 'storage' };
 
 /** Who is signed in on this app instance, and that user's open account. */
@@ -27,6 +33,8 @@ export interface Session {
   reauthenticate(provider: SignInProvider): Promise<void>;
   /** Closes the account and keeps its data on the phone. */
   signOut(): Promise<void>;
+  /** Closes the account and deletes its data from the phone. A failure shows in `store`. */
+  eraseAccount(scope: ErasureScope): Promise<void>;
 }
 
 export function createSession(services: Services): Session {
@@ -49,6 +57,10 @@ export function createSession(services: Services): Session {
     closeAccount('loading');
     const loadGeneration = generation;
     try {
+      const scope = await resumeErasure(services);
+      if (loadGeneration !== generation) return;
+      if (scope) return store.setState({ status: 'erased', scope }, true);
+
       const storedSession = await readStoredSession(services.keyValueStorage);
       const context = storedSession && (await loadAccountContext(services, storedSession.userId));
       if (loadGeneration !== generation) return;
@@ -87,6 +99,17 @@ export function createSession(services: Services): Session {
       await deleteStoredSession(services.keyValueStorage);
       closeAccount('signedOut');
       await Promise.all([clearNotifications(services), services.auth.signOut()]);
+    },
+    async eraseAccount(scope) {
+      const account = getAccount();
+      if (!account) return;
+      closeAccount('loading');
+      try {
+        await eraseLocalData(account, scope);
+        store.setState({ status: 'erased', scope }, true);
+      } catch {
+        store.setState({ status: 'failed', cause: 'storage' }, true);
+      }
     },
   };
 }
