@@ -10,13 +10,14 @@ import { createSeededRandom, type SeededRandom } from './seeded-random';
 
 function createFakeServer(clock: Clock) {
   const environment: FakeServerEnvironment = { clock, functionHandlers: new Map() };
+  const billing = createFakeBillingServer(environment);
   return {
     ...environment,
-    billing: createFakeBillingServer(environment),
+    billing,
     push: createFakePushServer(environment),
     records: createFakeRecordServer(environment),
     reports: createFakeReportServer(environment),
-    rooms: createFakeRoomServer(environment),
+    rooms: createFakeRoomServer(environment, billing),
   };
 }
 

@@ -9,3 +9,4 @@ initializeApp();
 export const verifyPurchases = createVerifyPurchases(testCertificates.root);
 export const sendNudge = createSendNudge(loggingPushTransport);
 export { downloadWalletPass, invite, issueWalletPass } from './sharing';
+export { submitReport } from '@wellmet/functions/src/reports/submit-report';

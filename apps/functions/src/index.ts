@@ -10,3 +10,5 @@ export const verifyPurchases = createVerifyPurchases(APPLE_ROOT_CERTIFICATE);
 export const sendNudge = createSendNudge(unavailablePushTransport);
 export { invite } from './invite/invite';
 export { downloadWalletPass, issueWalletPass } from './wallet/wallet';
+export { submitReport } from './reports/submit-report';
+export { cleanUpRooms } from './rooms/clean-up-rooms';
