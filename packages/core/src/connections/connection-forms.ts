@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { createTextFieldSchema } from '../profile/profile-form';
-import { MAX_NOTES_LENGTH } from './connection';
+import { MAX_MET_PLACE_LENGTH, MAX_NOTES_LENGTH } from './connection';
 import { MAX_TAG_LENGTH } from './tags';
-
-const MAX_MET_PLACE_LENGTH = 100;
 
 /** The fields of a connection that save as the user types. */
 export const CONNECTION_TEXT_SCHEMAS = {

@@ -4,6 +4,7 @@ import { dateTimeSchema } from '../common';
 import { profileSchema, type CardFields } from '../profile';
 
 export const MAX_NOTES_LENGTH = 5_000;
+export const MAX_MET_PLACE_LENGTH = 100;
 
 /** Part of the stored format: changing it changes every connection's id. */
 const CONNECTION_ID_NAMESPACE = '8f0c5d1e-6b7a-4c39-9e52-3d41a7b6c980';
