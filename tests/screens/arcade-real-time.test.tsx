@@ -4,6 +4,7 @@ import {
   SAVED_POND,
   SAVED_SAND_GARDEN,
 } from '@wellmet/mobile/src/client/games/saved-games';
+import { ChimeFinderScreen } from '@wellmet/mobile/src/app/components/views/arcade/chime-finder/ChimeFinderScreen';
 import { impactAsync } from 'expo-haptics';
 import { launchArcade } from '../support/arcade-phone';
 
@@ -17,9 +18,9 @@ jest.mock('@wellmet/mobile/src/app/components/views/arcade/screens', () => {
   );
   const profiledEntries = Object.entries(ARCADE_SCREENS).map(([name, GameScreen]) => [
     name,
-    () => (
+    (screenProps) => (
       <Profiler id={name} onRender={mockOnCommit}>
-        <GameScreen />
+        <GameScreen {...screenProps} />
       </Profiler>
     ),
   ]);
@@ -73,11 +74,17 @@ async function tiltRight(phone) {
   await phone.world.advance(100);
 }
 
+/** As when a tapped notification opens a screen over the game. */
+function coverChimeFinder(phone) {
+  const { navigation } = phone.screen.UNSAFE_getByType(ChimeFinderScreen).props;
+  return phone.world.runAction(() => navigation.navigate('ProfileEdit'));
+}
+
 describe('Sand Raking', () => {
   it('draws a furrow without a render while the finger is down', async () => {
     const ada = await openSandRaking();
     mockOnCommit.mockClear();
-    for (let x = 0; x <= 270; x += 9) await ada.sendGestureEvent('rake', 'onUpdate', { x, y: 20 });
+    for (let x = 9; x <= 279; x += 9) await ada.sendGestureEvent('rake', 'onUpdate', { x, y: 20 });
     expect(mockOnCommit).not.toHaveBeenCalled();
     await ada.sendGestureEvent('rake', 'onFinalize');
     await ada.press('Pause');
@@ -168,6 +175,7 @@ describe('Chime Finder', () => {
 
   it.each([
     ['in the background', (phone) => phone.setAppState('background')],
+    ['under another screen', coverChimeFinder],
     ['after leaving', (phone) => phone.press('Back')],
   ])('stops the sensor and the sound %s', async (_, interruptGame) => {
     const ada = await openChimeFinder();

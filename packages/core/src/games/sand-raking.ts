@@ -49,7 +49,7 @@ export const sandGardenSchema = endlessGameSchema.extend({
 
 export type SandGarden = z.infer<typeof sandGardenSchema>;
 export type SandStone = z.infer<typeof stoneSchema>;
-export type SandFurrow = z.infer<typeof furrowSchema>;
+type SandFurrow = z.infer<typeof furrowSchema>;
 
 function createMarkers(stone: FieldCircle): FieldPoint[] {
   return Array.from({ length: MARKER_COUNT }, (_, index) =>

@@ -23,7 +23,7 @@ const SCRIM_GRADIENT = {
   locations: [0, 0.2, 0.72, 0.85, 1],
 } as const;
 
-export interface GameFrameProps {
+interface GameFrameProps {
   title: string;
   /** A short line under the title, such as the level. */
   status?: string;

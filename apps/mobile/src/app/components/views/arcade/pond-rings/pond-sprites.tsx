@@ -170,5 +170,5 @@ export function KoiSprite({ livePond, index }: PondSpriteProps) {
 const styles = StyleSheet.create({
   ripple: { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' },
   ring: { position: 'absolute', borderRadius: radii.pill, borderColor: pondColors.ripple },
-  koi: { opacity: 0.5 },
+  koi: { opacity: 0.7 },
 });

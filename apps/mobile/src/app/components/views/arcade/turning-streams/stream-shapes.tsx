@@ -12,8 +12,8 @@ export const TILE_SIZE = 100;
 
 /** How far each layer extends from the centre. Overlapping the next tile hides the seam. */
 const BANK_EXTENT = 50.4;
-const BED_EXTENT = 51.6;
-const WATER_EXTENT = 52.6;
+const BED_EXTENT = 51.2;
+const WATER_EXTENT = 51.9;
 /** Glints on either side of a channel's centre line. */
 const GLINTS = [
   { transform: 'translate(5 -5)', strokeDasharray: '0 17 12 22 6 50' },
