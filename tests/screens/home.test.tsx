@@ -70,6 +70,16 @@ describe('Home', () => {
     expect(ada.screen.getByText('29 min left.')).toBeOnTheScreen();
   });
 
+  it('reopens the last chosen card code without turning discoverable mode on', async () => {
+    const ada = await world.launchApp('Ada');
+    await ada.press('Turn on and show my code');
+    await ada.press('Invite');
+    await ada.restart();
+    await ada.press('Show my invite code');
+    expect(ada.screen.getByLabelText('Your invite code')).toBeOnTheScreen();
+    expect(ada.fakes.bluetooth.getAdvertisementId()).toBeUndefined();
+  });
+
   it('offers a name filter from 12 bubbles up', async () => {
     const ada = await world.launchApp('Ada');
     await ada.press(/^Discoverable/);

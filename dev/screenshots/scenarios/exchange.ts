@@ -1,5 +1,7 @@
 import type { Scenario } from '../scenario';
 
+const LONG_NAME = 'Maximiliana Wolfeschlegelstein-Hausenberger 山田 🚀';
+
 export const scenario: Scenario = {
   phoneCount: 2,
   async run({ page, getPhone, capture }) {
@@ -29,8 +31,8 @@ export const scenario: Scenario = {
     await capture(ada, 'foreign-code');
     await ben.press('Show my code');
     await ben.waitForText('Just swapped');
+    await ben.frame.getByRole('alert').getByTestId('avatar-photo').waitFor();
     await capture(ben, 'card-arrived');
-    await page.waitForTimeout(1_000);
     await capture(ada, 'connection');
     await ada.press('Back');
 
@@ -80,5 +82,21 @@ export const scenario: Scenario = {
     await capture(ada, 'blocked-menu');
     await ada.press('Unblock');
     await capture(ada, 'blocked-empty');
+
+    await ben.seed({ card: { displayName: LONG_NAME } });
+    await ben.press(/^Discoverable/);
+    await ada.seed();
+    await ada.press('Turn on and show my code');
+    await ada.press('Invite');
+    await ada.press('Back');
+    await ada.waitForText(LONG_NAME);
+    await capture(ada, 'long-name-bubble');
+    await ben.handle.evaluate(({ fakes }) => fakes.bluetooth.setInRange(false));
+    await ada.press(`${LONG_NAME}, already a connection`);
+    await ben.press('Show my code');
+    await ada.waitForText('Swapping cards…');
+    await capture(ada, 'swapping');
+    await page.evaluate(() => window.previewHost.world.clock.jump(15_000));
+    await capture(ada, 'timeout');
   },
 };

@@ -11,6 +11,8 @@ const LARGE_FONT_SCALE = 1.4;
 const COLUMN_INDEXES = [1, 0, 2];
 const LARGE_FONT_COLUMN_INDEXES = [0, 1];
 const STAGGER_FRACTION = 0.25;
+/** Room for the halo, and a gap that keeps a name nearer to its own bubble than to the next. */
+const CELL_PADDING = 36;
 
 interface BubbleGridProps {
   /** Null leaves a cell empty. */
@@ -52,7 +54,7 @@ function useGridLayout(cellCount: number) {
   const width = (Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.lg) / columnCount;
   const avatarSize = Math.round(width * AVATAR_FRACTION);
   const nameHeight = 2 * textVariants.smallStrong.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
-  const height = avatarSize + nameHeight + spacing.xxl;
+  const height = avatarSize + nameHeight + CELL_PADDING;
 
   function getCellFrame(cellIndex: number) {
     const indexInRow = cellIndex % columnCount;

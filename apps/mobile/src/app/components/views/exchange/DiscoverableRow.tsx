@@ -11,23 +11,22 @@ export function DiscoverableRow() {
   return (
     <SwitchRow title="Discoverable" isOn={isOn} onChange={() => (isOn ? turnOff() : turnOn())}>
       <AppText variant="small" tone="muted">
-        {isOn ? (
-          <>
-            <RemainingTime /> People nearby see your name and photo.
-          </>
-        ) : (
-          'When on, people nearby see your name and photo.'
-        )}
+        {isOn ? <ActiveStatus /> : 'When on, people nearby see your name and photo.'}
       </AppText>
     </SwitchRow>
   );
 }
 
-function RemainingTime() {
-  const expiresAtMs = useStore(
-    useAccount().nearby.discoverable.store,
-    (state) => state.expiresAtMs,
-  );
+function ActiveStatus() {
+  const { expiresAtMs, advertising } = useStore(useAccount().nearby.discoverable.store);
   const minuteCount = Math.max(1, Math.ceil((expiresAtMs - useNowMs()) / MINUTE_MS));
-  return <AppText variant="smallStrong">{minuteCount} min left.</AppText>;
+  const isVisible = advertising === 'starting' || advertising === 'active';
+  return (
+    <>
+      <AppText variant="smallStrong">{minuteCount} min left.</AppText>{' '}
+      {isVisible
+        ? 'People nearby see your name and photo.'
+        : 'People nearby can’t see you right now.'}
+    </>
+  );
 }

@@ -28,7 +28,7 @@ export function ExchangeCodePanel() {
     <>
       <QrCode codes={qrCodes} accessibilityLabel="Your code for swapping cards" />
       <AppText variant="small" isCentered>
-        They tap your bubble in Wellmet and scan this. You both get a card.
+        They tap your bubble and scan this.{'\n'}You both get a card.
       </AppText>
       <ReceivedCards connectionIds={receivedConnectionIds} />
       <DiscoverableRow />

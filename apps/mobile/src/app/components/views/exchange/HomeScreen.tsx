@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useOwnProfile } from '../../../hooks/use-records';
 import { useAccount } from '../../../providers/contexts';
-import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { Avatar } from '../../ui/elements/Avatar';
 import { Banner } from '../../ui/elements/Banner';
@@ -17,13 +15,14 @@ import { DiscoverableRow } from './DiscoverableRow';
 import { KeyChangeReminder } from './KeyChangeReminder';
 import { NearbyPeople } from './NearbyPeople';
 import { Radar } from './Radar';
+import { ShowCodeButtons } from './ShowCodeButtons';
 import { useDiscoverable } from './use-discoverable';
 
 export function HomeScreen() {
   const navigation = useNavigation();
   const profile = useOwnProfile();
   const { discovery } = useAccount().nearby;
-  const { isOn, turnOn } = useDiscoverable();
+  const { isOn } = useDiscoverable();
   const hasPeers = useStore(discovery.store, (state) => state.peers.length > 0);
   const isUpdateNeeded = useStore(discovery.store, (state) => state.isUpdateNeeded);
   const isScanning = useStore(discovery.scan.store, (state) => state.isActive);
@@ -32,12 +31,6 @@ export function HomeScreen() {
   // While the user filters, the matches get all the height that the keyboard leaves.
   const isFiltering = query !== '';
   if (isFiltering && !hasBubbles) setQuery('');
-
-  // My QR opens without Bluetooth too, because its Invite and Contact codes need none.
-  async function showCode() {
-    await turnOn();
-    navigation.navigate('MyQr', { mode: 'exchange' });
-  }
 
   return (
     <Screen
@@ -50,15 +43,7 @@ export function HomeScreen() {
           onPress={() => navigation.navigate('Scanner')}
         />
       }
-      footer={
-        !isFiltering && (
-          <Button
-            icon={QrCodeIcon}
-            label={isOn ? 'Show my code' : 'Turn on and show my code'}
-            onPress={showCode}
-          />
-        )
-      }
+      footer={!isFiltering && <ShowCodeButtons />}
     >
       {!isFiltering && (
         <>

@@ -75,7 +75,7 @@ export const PeerBubble = memo(function PeerBubble({
 });
 
 const styles = StyleSheet.create({
-  bubble: { alignItems: 'center', gap: spacing.sm },
+  bubble: { alignItems: 'center', gap: spacing.xs },
   halo: {
     padding: spacing.xs,
     borderRadius: radii.pill,

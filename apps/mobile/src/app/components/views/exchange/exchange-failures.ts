@@ -21,7 +21,7 @@ const LINK_FAILURE: ExchangeFailure = {
 const FAILURES: Partial<Record<string, ExchangeFailure>> = {
   foreignCode: {
     title: 'That code isn’t for swapping cards',
-    message: 'Ask them to tap “Show my code” in Wellmet.',
+    message: 'Ask them to show their Swap code in Wellmet.',
   },
   ownCode: { title: 'That’s your own code', message: 'Scan the code on the other person’s phone.' },
   codeMismatch: {

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import QrCodeIcon from 'lucide-react-native/icons/qr-code';
+import { LAST_QR_MODE } from '../../../../client/sharing/sharing-preferences';
+import { useLocalValue } from '../../../hooks/use-records';
+import { Button } from '../../ui/buttons/Button';
+import { useDiscoverable } from './use-discoverable';
+
+const CARD_CODE_LABELS = { invite: 'Show my invite code', vcard: 'Show my contact code' };
+
+/** The exchange code, and the code that the user last chose on My QR if that is another one. */
+export function ShowCodeButtons() {
+  const navigation = useNavigation();
+  const { isOn, turnOn } = useDiscoverable();
+  const lastMode = useLocalValue(LAST_QR_MODE);
+
+  // My QR opens without Bluetooth too, because its Invite and Contact codes need none.
+  async function showExchangeCode() {
+    await turnOn();
+    navigation.navigate('MyQr', { mode: 'exchange' });
+  }
+
+  return (
+    <>
+      <Button
+        icon={QrCodeIcon}
+        label={isOn ? 'Show my code' : 'Turn on and show my code'}
+        onPress={showExchangeCode}
+      />
+      {lastMode !== 'exchange' && (
+        <Button
+          variant="secondary"
+          label={CARD_CODE_LABELS[lastMode]}
+          onPress={() => navigation.navigate('MyQr')}
+        />
+      )}
+    </>
+  );
+}
