@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { PlaceStatus } from '@wellmet/core';
 import type { AccountParams } from '../components/views/account/route-params';
 import type { ArcadeParams } from '../components/views/arcade/route-params';
 import type { BillingParams } from '../components/views/billing/route-params';
@@ -22,7 +23,8 @@ import type { SyncParams } from '../components/views/sync/route-params';
 export type TabParams = {
   Home: undefined;
   Connections: undefined;
-  Places: undefined;
+  /** Opens the list of `status`, without a search or filter. */
+  Places: { status: PlaceStatus } | undefined;
   Arcade: undefined;
   Profile: undefined;
 };
