@@ -9,16 +9,9 @@ export const eventSchema = z.looseObject({
   /** False once the user has stopped the event. Otherwise the clock decides. */
   active: z.boolean(),
   roomId: z.string().optional(),
+  /** True when this account created the room, and so publishes its name and times. */
+  isRoomOwner: z.boolean().optional(),
 });
 /** The spec's Event; the suffix avoids the global `Event` type. */
 export type EventRecord = z.infer<typeof eventSchema>;
-
-export function findActiveEvent(
-  events: readonly EventRecord[],
-  nowMs: number,
-): EventRecord | undefined {
-  return events.find(
-    (event) =>
-      event.active && Date.parse(event.startAt) <= nowMs && nowMs < Date.parse(event.endAt),
-  );
-}
+export type EventFields = Pick<EventRecord, 'name' | 'startAt' | 'endAt'>;

@@ -1,2 +1,1 @@
-// SCAFFOLD
-export {};
+export * from './report';
