@@ -10,3 +10,6 @@ export const verifyPurchases = createVerifyPurchases(testCertificates.root);
 export const sendNudge = createSendNudge(loggingPushTransport);
 export { downloadWalletPass, invite, issueWalletPass } from './sharing';
 export { submitReport } from '@wellmet/functions/src/reports/submit-report';
+export { deleteAccount } from '@wellmet/functions/src/account/delete-account';
+export { createCloudCopy } from '@wellmet/functions/src/sync/create-cloud-copy';
+export { removeCloudCopy } from '@wellmet/functions/src/sync/remove-cloud-copy';

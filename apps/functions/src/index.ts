@@ -12,3 +12,6 @@ export { invite } from './invite/invite';
 export { downloadWalletPass, issueWalletPass } from './wallet/wallet';
 export { submitReport } from './reports/submit-report';
 export { cleanUpRooms } from './rooms/clean-up-rooms';
+export { deleteAccount } from './account/delete-account';
+export { createCloudCopy } from './sync/create-cloud-copy';
+export { removeCloudCopy } from './sync/remove-cloud-copy';

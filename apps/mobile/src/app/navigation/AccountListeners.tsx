@@ -1,5 +1,6 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { UnfinishedDeletionListener } from '../components/views/account/UnfinishedDeletionListener';
 import { ExchangeListener } from '../components/views/exchange/ExchangeListener';
 import { GameInvitationListener } from '../components/views/multiplayer/GameInvitationListener';
 import { NotificationListener } from '../components/views/reminders/NotificationListener';
@@ -24,6 +25,7 @@ export function AccountListeners() {
       <GameInvitationListener />
       <NotificationListener />
       <IncomingUrlListener />
+      <UnfinishedDeletionListener />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Chip } from '../../ui/controls/Chip';
 import { InsightsChip } from '../insights/InsightsChip';
+import { SyncNotices } from '../sync/SyncNotices';
 import { SyncOfferBanner } from '../sync/SyncOfferBanner';
 import { EveningNotesPrompt } from './EveningNotesPrompt';
 import { RecommendationsChip } from './RecommendationsChip';
@@ -68,6 +69,7 @@ export function ConnectionsListHeader({
         {isBrowsing && <RecommendationsChip />}
       </ScrollView>
       {isBrowsing && <EveningNotesPrompt connections={connections} />}
+      {isBrowsing && <SyncNotices />}
       {isBrowsing && <SyncOfferBanner />}
     </View>
   );
