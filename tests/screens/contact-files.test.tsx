@@ -95,12 +95,13 @@ describe('Import', () => {
     expect(await ada.readRecords('connections')).toMatchObject([{ notes: 'Vegan' }, { notes: '' }]);
   });
 
-  it('asks before leaving during the save', async () => {
+  it('leaves during the save after a confirmation', async () => {
     const ada = await openFile(GUEST_LIST);
     jest.spyOn(ada.fakes.keyValueStorage, 'writeEntries').mockReturnValue(new Promise(() => {}));
     await ada.press('Import 2 people');
     await ada.press('Back');
-    expect(ada.screen.getByText('Stop importing?')).toBeOnTheScreen();
+    await ada.press('Stop');
+    expect(ada.screen.queryByText('Adding people')).toBeNull();
   });
 });
 

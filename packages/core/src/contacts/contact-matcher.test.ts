@@ -29,6 +29,10 @@ it.each([
 
 it.each([
   ['a switchboard number', { displayName: 'Ben Okafor', phones: ['+44 20 7946 0958'] }],
+  [
+    'a number beside another email',
+    { displayName: 'ben@example.com', emails: ['ben@example.com'], phones: ['020 7946 0958'] },
+  ],
   ['a shared mailbox', { displayName: 'Ben Ito', emails: ['info@example.com'] }],
   ['a company website', { displayName: 'Ben Ito', links: createLinks('https://example.com') }],
   ['a number with another area code', { displayName: 'Ada Okafor', phones: ['+44 29 7946 0958'] }],

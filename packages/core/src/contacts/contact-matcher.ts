@@ -97,12 +97,16 @@ function isSamePerson(identifier: Identifier, card: PartialContact, candidate: P
 
 /** True unless the two cards have names that cannot belong to one person. */
 export function isSameName(first: PartialContact, second: PartialContact): boolean {
-  if (first.displayName === second.displayName || isUnnamed(first) || isUnnamed(second))
-    return true;
+  if (first.displayName === second.displayName) return true;
+  if (isUnnamedCardOf(first, second) || isUnnamedCardOf(second, first)) return true;
   return areNamesCompatible(first.displayName, second.displayName);
 }
 
-/** A contact without a name is named by its email or phone. */
-function isUnnamed({ displayName, emails = [], phones = [] }: PartialContact): boolean {
-  return displayName === '' || emails.includes(displayName) || phones.includes(displayName);
+/** A contact without a name is named by its email or phone, which must then be one of `owner`. */
+function isUnnamedCardOf({ displayName, phones = [] }: PartialContact, owner: PartialContact) {
+  if (displayName === '') return true;
+  if (phones.includes(displayName)) {
+    return (owner.phones ?? []).some((phone) => isSamePhone(phone, displayName));
+  }
+  return (owner.emails ?? []).map(getEmailKey).includes(getEmailKey(displayName));
 }

@@ -75,3 +75,8 @@ it('reports the links above the limit', () => {
     '“https://j.example” is over the limit of 10 links.',
   ]);
 });
+
+it('adds no phone above the limit', () => {
+  const phones = Array.from({ length: 30 }, (_, index) => `555 ${1_000 + index}`);
+  expect(mergeContact(ada, { displayName, phones }).cardSnapshot.phones).toHaveLength(30);
+});

@@ -1,13 +1,12 @@
 import { countCharacters } from '../common/text';
 import { MAX_NOTES_LENGTH, type Connection } from '../connections/connection';
-import { addTags, MAX_TAG_COUNT } from '../connections/tags';
+import { addTags } from '../connections/tags';
 import type { Profile } from '../profile/profile';
-import { PROFILE_LIMITS } from '../profile/profile-limits';
 import type { PartialContact } from './contact';
 import { quoteValue } from './contact-file-result';
 import { getEmailKey, getLinkKey, getSocialKey, isSamePhone } from './contact-keys';
+import { describeExcess, LIST_LIMITS, TAG_LIMIT } from './list-limits';
 import { formatSocialText } from './social-text';
-import { describeExcess } from './validate-contact';
 
 export interface MergeResult {
   connection: Connection;
@@ -40,7 +39,7 @@ export function getMergeResult(connection: Connection, contact: PartialContact):
   }
 
   const { tags, rejectedTags } = addTags(connection.tags, contact.tags ?? []);
-  problems.push(...rejectedTags.map((tag) => describeExcess(tag, MAX_TAG_COUNT, 'tags')));
+  problems.push(...rejectedTags.map((tag) => describeExcess(tag, TAG_LIMIT)));
   const metPlace = connection.metPlace || contact.metPlace || connection.metPlace;
 
   const isChanged =
@@ -92,34 +91,45 @@ function formatDetails(details: MissingDetails): string[] {
 
 /** Returns `card` itself when none of `details` fits. */
 function addDetails(card: Profile, details: MissingDetails, problems: string[]): Profile {
-  const { linkCount, socialCount } = PROFILE_LIMITS;
-  const links = details.links.slice(0, Math.max(0, linkCount - card.links.length));
-  const socials = details.socials.slice(0, Math.max(0, socialCount - card.socials.length));
-  for (const link of details.links.slice(links.length)) {
-    problems.push(describeExcess(link.url, linkCount, 'links'));
+  function takeWithinLimit<Value>(
+    field: keyof typeof LIST_LIMITS,
+    values: Value[],
+    formatValue: (value: Value) => string = String,
+  ): Value[] {
+    const freeCount = Math.max(0, LIST_LIMITS[field].maxCount - (card[field]?.length ?? 0));
+    for (const value of values.slice(freeCount)) {
+      problems.push(describeExcess(formatValue(value), LIST_LIMITS[field]));
+    }
+    return values.slice(0, freeCount);
   }
-  for (const social of details.socials.slice(socials.length)) {
-    problems.push(describeExcess(formatSocialText(social), socialCount, 'social profiles'));
-  }
-  if (formatDetails({ ...details, links, socials }).length === 0) return card;
+
+  const phones = takeWithinLimit('phones', details.phones);
+  const emails = takeWithinLimit('emails', details.emails);
+  const links = takeWithinLimit('links', details.links, (link) => link.url);
+  const socials = takeWithinLimit('socials', details.socials, formatSocialText);
+  if (formatDetails({ ...details, phones, emails, links, socials }).length === 0) return card;
   return {
     ...card,
     headline: card.headline || details.headline,
     company: card.company || details.company,
     message: card.message || details.message,
-    phones: [...(card.phones ?? []), ...details.phones],
-    emails: [...(card.emails ?? []), ...details.emails],
+    phones: [...(card.phones ?? []), ...phones],
+    emails: [...(card.emails ?? []), ...emails],
     links: [...card.links, ...links],
     socials: [...card.socials, ...socials],
   };
 }
 
 function appendNote(notes: string, addition: string, separator: string, problems: string[]) {
-  if (collapseWhitespace(notes).includes(collapseWhitespace(addition))) return notes;
+  if (containsText(notes, addition)) return notes;
   const combinedNotes = notes === '' ? addition : notes + separator + addition;
   if (countCharacters(combinedNotes) <= MAX_NOTES_LENGTH) return combinedNotes;
   problems.push(`${quoteValue(addition)} doesn’t fit in your notes about this person.`);
   return notes;
+}
+
+function containsText(notes: string, text: string): boolean {
+  return notes.includes(text) || collapseWhitespace(notes).includes(collapseWhitespace(text));
 }
 
 function collapseWhitespace(text: string): string {

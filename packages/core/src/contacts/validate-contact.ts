@@ -1,5 +1,5 @@
-import { MAX_NOTES_LENGTH } from '../connections/connection';
-import { addTags, MAX_TAG_COUNT, MAX_TAG_LENGTH } from '../connections/tags';
+import { MAX_MET_PLACE_LENGTH, MAX_NOTES_LENGTH } from '../connections/connection';
+import { addTags, MAX_TAG_LENGTH } from '../connections/tags';
 import { CARD_THEMES } from '../profile/card-themes';
 import type { Link } from '../profile/profile';
 import { PROFILE_LIMITS } from '../profile/profile-limits';
@@ -7,12 +7,9 @@ import type { Contact } from './contact';
 import { parseContactDate, type DateOrder } from './contact-date';
 import { quoteValue, truncateCharacters, type ContactFileResult } from './contact-file-result';
 import { parseEmail, parseLinkUrl, parsePhone, removeControlCharacters } from './contact-values';
+import { describeExcess, LIST_LIMITS, TAG_LIMIT, type ListLimit } from './list-limits';
 import { parseSocialText } from './social-text';
 
-/** Above the limits of the user's own card, because address books hold more. */
-const MAX_PHONE_OR_EMAIL_COUNT = 30;
-
-const MAX_MET_PLACE_LENGTH = 200;
 /** Google and Android put every contact in this group. */
 const DEFAULT_GROUP_PATTERN = /^my ?contacts$/i;
 /** Nothing, a rule made of punctuation, or the total at the end of a sheet. */
@@ -105,8 +102,7 @@ interface ListRules<Value> {
   parse(text: string, index: number): Value | undefined;
   /** Completes a sentence that starts with the rejected text. */
   describeInvalid(text: string): string;
-  maxCount: number;
-  pluralName: string;
+  limit: ListLimit;
 }
 
 function readList<Value>(texts: string[], report: ReportProblem, rules: ListRules<Value>) {
@@ -116,14 +112,10 @@ function readList<Value>(texts: string[], report: ReportProblem, rules: ListRule
     if (text === '') return;
     const value = rules.parse(text, index);
     if (value === undefined) report(`${quoteValue(text)} ${rules.describeInvalid(text)}`);
-    else if (values.length < rules.maxCount) values.push(value);
-    else report(describeExcess(text, rules.maxCount, rules.pluralName));
+    else if (values.length < rules.limit.maxCount) values.push(value);
+    else report(describeExcess(text, rules.limit));
   });
   return values;
-}
-
-export function describeExcess(text: string, maxCount: number, pluralName: string): string {
-  return `${quoteValue(text)} is over the limit of ${maxCount} ${pluralName}.`;
 }
 
 function readPhones(texts: string[], report: ReportProblem) {
@@ -133,8 +125,7 @@ function readPhones(texts: string[], report: ReportProblem) {
       SCIENTIFIC_NOTATION_PATTERN.test(text)
         ? 'is a phone number that a spreadsheet rounded. Format its column as text.'
         : 'isn’t a phone number.',
-    maxCount: MAX_PHONE_OR_EMAIL_COUNT,
-    pluralName: 'phone numbers',
+    limit: LIST_LIMITS.phones,
   });
 }
 
@@ -142,8 +133,7 @@ function readEmails(texts: string[], report: ReportProblem) {
   return readList(texts, report, {
     parse: parseEmail,
     describeInvalid: () => 'isn’t an email address.',
-    maxCount: MAX_PHONE_OR_EMAIL_COUNT,
-    pluralName: 'email addresses',
+    limit: LIST_LIMITS.emails,
   });
 }
 
@@ -156,8 +146,7 @@ function readLinks(links: Link[], report: ReportProblem) {
       return url === undefined ? undefined : { label, url };
     },
     describeInvalid: () => 'isn’t a web address.',
-    maxCount: PROFILE_LIMITS.linkCount,
-    pluralName: 'links',
+    limit: LIST_LIMITS.links,
   });
 }
 
@@ -165,14 +154,13 @@ function readSocials(texts: string[], report: ReportProblem) {
   return readList(texts, report, {
     parse: parseSocialText,
     describeInvalid: () => 'isn’t a social profile.',
-    maxCount: PROFILE_LIMITS.socialCount,
-    pluralName: 'social profiles',
+    limit: LIST_LIMITS.socials,
   });
 }
 
 function readTags(texts: string[], report: ReportProblem): string[] {
   const { tags, rejectedTags } = addTags([], texts);
-  for (const tag of rejectedTags) report(describeExcess(tag, MAX_TAG_COUNT, 'tags'));
+  for (const tag of rejectedTags) report(describeExcess(tag, TAG_LIMIT));
   return tags;
 }
 

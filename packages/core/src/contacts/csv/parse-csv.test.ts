@@ -90,6 +90,8 @@ describe('columns', () => {
     ['"555 0100, 555 0101"', ['555 0100', '555 0101']],
     ['"555 0100,12"', ['555 0100,12']],
     ['030 / 5550100', ['030 / 5550100']],
+    ['555 0100 (work)', ['555 0100']],
+    ['4155550132.0', ['4155550132']],
     ['"=""0305550100"""', ['0305550100']],
     ['\u202a+1 555 0100\u202c', ['+1 555 0100']],
   ])('reads the phone cell %s', (cell, expectedPhones) => {
@@ -143,13 +145,13 @@ describe('errors', () => {
   it('skips only the row that has an unclosed quote', () => {
     expect(parseLines('Name,Notes', 'Ana,', 'Bo,"open', 'Cy,"closed"', 'Di,')).toMatchObject({
       contacts: [{ displayName: 'Ana' }, { displayName: 'Cy' }, { displayName: 'Di' }],
-      errors: [{ message: 'Row 3: A quotation mark is misplaced or never closed.' }],
+      errors: [{ message: 'Row 3: It has a misplaced quotation mark, or is far too long.' }],
     });
   });
 
   it('skips a row that has more values than columns', () => {
     expect(getMessages('Name,Company', 'Ivo,Tessel, Inc.')).toEqual([
-      'Row 2: It has 3 values for 2 columns. A value may need quotation marks.',
+      'Row 2: It has 3 values for 2 columns. Check its separators and quotation marks.',
     ]);
   });
 });

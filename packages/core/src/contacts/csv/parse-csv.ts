@@ -59,9 +59,9 @@ function* parseRows(rows: DataRow[], columns: CsvColumns): IncrementalTask<Conta
   for (const [rowIndex, { rowNumber, cells }] of rows.entries()) {
     const location = `Row ${rowNumber}`;
     if (cells === null) {
-      addSkippedContact(result, location, 'A quotation mark is misplaced or never closed.');
+      addSkippedContact(result, location, 'It has a misplaced quotation mark, or is far too long.');
     } else if (cells.slice(columnCount).some((cell) => cell.trim() !== '')) {
-      const cause = `It has ${cells.length} values for ${columnCount} columns. A value may need quotation marks.`;
+      const cause = `It has ${cells.length} values for ${columnCount} columns. Check its separators and quotation marks.`;
       addSkippedContact(result, location, cause);
     } else {
       addRawContact(result, location, { ...readCsvContact(columns, cells), dateOrder });

@@ -93,6 +93,11 @@ describe('file structure', () => {
     expect(parseNames(text)).toEqual(['Ivo Tarn']);
   });
 
+  it('reports megabytes of parameters as damage', () => {
+    const { errors } = parseVCards(buildCard(`FN;${'a'.repeat(10_000_000)}:Ivo`));
+    expect(errors).toMatchObject([{ scope: 'contact' }]);
+  });
+
   it('reads lower-case property names', () => {
     expect(parseNames('begin:vcard\nfn:Ivo\nend:vcard')).toEqual(['Ivo']);
   });

@@ -18,7 +18,7 @@ const RAW_VALUE_DESIGN = { value: {}, param: {}, property: {}, propertyGroups: t
 
 /** iOS has exported CR CR LF. */
 const LINE_END_PATTERN = /\r{0,2}\n|\r/;
-const CONTENT_LINE_PATTERN = /^[\w.-]+(;[^:]*)?:/;
+const CONTENT_LINE_PATTERN = /^[\w.-]+(;[^:]{0,2000})?:/;
 const QUOTED_PRINTABLE_LINE_PATTERN = /^[^:]*quoted-printable/i;
 /** Some writers continue these values on the next line without folding. */
 const MULTILINE_PROPERTY_PATTERN = /^([\w-]+\.)?(note|adr|label|photo|logo|sound|key)[;:]/i;
@@ -68,8 +68,8 @@ function isUnfoldedContinuation(text: string, previousLine: string): boolean {
 
 function parseProperty(line: string): VCardProperty | undefined {
   if (!CONTENT_LINE_PATTERN.test(line)) return undefined;
-  const normalizedLine = line.replace(NAME_AND_PARAMETERS_PATTERN, nameBareParameters);
   try {
+    const normalizedLine = line.replace(NAME_AND_PARAMETERS_PATTERN, nameBareParameters);
     const [name, parameters, , value] = ICAL.parse.property(normalizedLine, RAW_VALUE_DESIGN);
     if (parameters.encoding?.toLowerCase() !== 'quoted-printable') {
       return { name, parameters, value };

@@ -34,9 +34,9 @@ export function ImportSummary({ fileName, preview: { plan, skippedCount } }: Imp
 function describeMatches({ matchedCount, repeatedCount, additionsById }: ImportPreview['plan']) {
   const sentences: string[] = [];
   if (additionsById.size > 0) {
-    sentences.push('People you already have get only what’s missing. Nothing is overwritten.');
+    sentences.push('Matches get only what’s missing.');
   } else if (matchedCount > 0) {
-    sentences.push('Matched people are already in your connections.');
+    sentences.push('Matches are people you already have.');
   }
   if (repeatedCount > 0) {
     sentences.push(`${formatCount(repeatedCount, 'duplicate')} in the file will be merged.`);
