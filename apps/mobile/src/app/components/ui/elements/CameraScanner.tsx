@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  torch: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  torch: { position: 'absolute', alignSelf: 'center', bottom: spacing.md },
 });
