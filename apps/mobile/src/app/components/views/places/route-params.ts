@@ -1,5 +1,10 @@
-import type { QrPayload } from '@wellmet/core';
+import type { PlacePayload } from '@wellmet/core';
 
 export type PlacesParams = {
-  ScannedPlace: { payload: Extract<QrPayload, { type: 'place' }> };
+  TagPlace: undefined;
+  PlaceDetail: { placeId: string };
+  PlaceEditor: { placeId: string };
+  SharePlace: { placeId: string };
+  PlaceCode: { placeId: string; payload: PlacePayload };
+  ScannedPlace: { payload: PlacePayload };
 };

@@ -1,0 +1,43 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { Connection, Recommendation } from '@wellmet/core';
+import Link from 'lucide-react-native/icons/link';
+import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { ListRow } from '../../ui/elements/ListRow';
+
+interface SubjectRowsProps {
+  recommendation: Recommendation;
+  subject: Connection | undefined;
+}
+
+/** Opens the recommended person's connection, or lets the user say which connection that is. */
+export function SubjectRows({ recommendation, subject }: SubjectRowsProps) {
+  const { id: recommendationId, direction, subjectUserId } = recommendation;
+  const navigation = useNavigation();
+  // A user id identifies the subject beyond doubt, so only a subject without one can be linked.
+  const isLinkable = direction === 'received' && subjectUserId === undefined;
+
+  return (
+    <>
+      {subject && (
+        <ListRow
+          aria-label="Open connection"
+          icon={UserRoundCheck}
+          title="You’ve met"
+          subtitle={subject.cardSnapshot.displayName}
+          hasChevron
+          onPress={() =>
+            navigation.dispatch(StackActions.push('ConnectionDetail', { connectionId: subject.id }))
+          }
+        />
+      )}
+      {isLinkable && (
+        <ListRow
+          icon={Link}
+          title={subject ? 'Not this person' : 'I’ve met them'}
+          hasChevron
+          onPress={() => navigation.navigate('LinkRecommendation', { recommendationId })}
+        />
+      )}
+    </>
+  );
+}

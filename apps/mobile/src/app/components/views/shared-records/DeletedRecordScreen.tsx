@@ -1,0 +1,26 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { Button } from '../../ui/buttons/Button';
+import { EmptyState } from '../../ui/elements/EmptyState';
+import { Screen } from '../../ui/layout/Screen';
+
+interface DeletedRecordScreenProps {
+  title: string;
+  /** After the user's own deletion, the screen stays blank while it closes. */
+  isDeleting?: boolean;
+}
+
+/** Replaces a screen whose record is deleted while it is open, for example by sync. */
+export function DeletedRecordScreen({ title, isDeleting }: DeletedRecordScreenProps) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  return (
+    <Screen title="">
+      {isFocused && !isDeleting && (
+        <EmptyState icon={Trash} title={title}>
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
