@@ -1,3 +1,4 @@
 export type AccountParams = {
   Privacy: undefined;
+  DeleteData: { wasInterrupted?: boolean };
 };

@@ -1,5 +1,7 @@
+import { DeleteDataScreen } from './DeleteDataScreen';
 import { PrivacyScreen } from './PrivacyScreen';
 
 export const ACCOUNT_SCREENS = {
   Privacy: PrivacyScreen,
+  DeleteData: DeleteDataScreen,
 };

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import type { Account } from '../account/account';
+import type { Session } from '../session/session';
+import { defineLocalValue } from '../storage/local-values';
+import { callAccountFunction } from '../sync/call-account-function';
+
+/** Still true at launch if the app was closed while it waited for the server. */
+export const IS_DELETION_UNFINISHED = defineLocalValue('isDeletionUnfinished', z.boolean(), false);
+
+/** A failed write is ignored, because a full disk must not prevent the deletion. */
+export function setDeletionUnfinished(account: Account, isUnfinished: boolean): Promise<void> {
+  return account.localValues.set(IS_DELETION_UNFINISHED, isUnfinished).catch(() => undefined);
+}
+
+/**
+ * Deletes the server's data and the account, and only then the phone's data. Rejects as
+ * `callAccountFunction` does, with the phone's data intact. Calling it again is safe.
+ */
+export async function deleteAllData(account: Account, session: Session): Promise<void> {
+  await setDeletionUnfinished(account, true);
+  try {
+    await callAccountFunction(account, 'deleteAccount');
+  } catch (error) {
+    // The caller reports this failure, so the next launch has nothing to report.
+    await setDeletionUnfinished(account, false);
+    throw error;
+  }
+  await session.eraseAccount('everywhere');
+}

@@ -1,0 +1,109 @@
+import type { Connection } from '../connections/connection';
+import { receivedProfileSchema, type Profile } from '../profile/profile';
+import type { CollectionName } from '../records/collections';
+import type { Reminder } from '../reminders/reminder';
+import { mergeFields } from './merge-fields';
+import { isSameJson, type MergeInput, type SyncValue } from './sync-value';
+
+/** The three-way merge of one record. All three values must match the collection's schema. */
+export function mergeRecordValues(
+  collectionName: CollectionName,
+  input: MergeInput<SyncValue>,
+): SyncValue {
+  switch (collectionName) {
+    case 'profiles':
+      return mergeOwnProfile(input as MergeInput<Profile>);
+    case 'connections':
+      return mergeConnection(input as MergeInput<Connection>);
+    case 'reminders':
+      return mergeReminder(input as MergeInput<Reminder>);
+    default:
+      return mergeFields(input);
+  }
+}
+
+/** Peers refresh only for a higher version, so `card` must outrank each side that it differs from. */
+function assignVersion(card: Profile, { local, remote }: MergeInput<Profile>): Profile {
+  const getMinimumVersion = (side: Profile) =>
+    isSameJson({ ...card, version: side.version, updatedAt: side.updatedAt }, side)
+      ? side.version
+      : side.version + 1;
+  return { ...card, version: Math.max(getMinimumVersion(local), getMinimumVersion(remote)) };
+}
+
+/** Peers reject a card over the limits, so the remote card replaces a union that exceeds them. */
+function mergeOwnProfile(input: MergeInput<Profile>): Profile {
+  const merged = assignVersion(mergeFields(input), input);
+  return receivedProfileSchema.safeParse(merged).success
+    ? merged
+    : assignVersion(input.remote, input);
+}
+
+function mergeConnection(input: MergeInput<Connection>): Connection {
+  const { base, local, remote } = input;
+  const lastActive = local.lastInteractionAt > remote.lastInteractionAt ? local : remote;
+  const merged = {
+    ...mergeFields(input),
+    ...mergeConnectionCard(input),
+    lastInteractionAt: lastActive.lastInteractionAt,
+  };
+  if (base) return merged;
+
+  // Both phones met this person independently.
+  const { metAt, createdAt, eventId } = local.metAt < remote.metAt ? local : remote;
+  return { ...merged, metAt, createdAt, eventId: eventId ?? merged.eventId };
+}
+
+/** A peer's card is never a mix of two versions, and stays with the key that authenticated it. */
+function mergeConnectionCard({
+  base,
+  local,
+  remote,
+}: MergeInput<Connection>): Pick<Connection, 'cardSnapshot' | 'peerPublicKey'> {
+  const cards = {
+    base: base?.cardSnapshot,
+    local: local.cardSnapshot,
+    remote: remote.cardSnapshot,
+  };
+  if (!remote.peerUserId) return { cardSnapshot: assignVersion(mergeFields(cards), cards) };
+
+  if (local.peerPublicKey !== remote.peerPublicKey) {
+    const { cardSnapshot, peerPublicKey } =
+      remote.peerPublicKey === base?.peerPublicKey ? local : remote;
+    return { cardSnapshot, peerPublicKey };
+  }
+  // Cards of one version differ only in whether the photo has arrived.
+  if (cards.local.version === cards.remote.version) return { cardSnapshot: mergeFields(cards) };
+  return { cardSnapshot: cards.local.version > cards.remote.version ? cards.local : cards.remote };
+}
+
+function getSchedule({ dueAt, state, snoozedUntil, seriesStartAt }: Reminder) {
+  return { dueAt, state, snoozedUntil, seriesStartAt };
+}
+
+/** In ascending precedence. `fired` is automatic, so it ranks below whatever the user did. */
+const SCHEDULE_CHANGES = ['none', 'fired', 'rescheduledThenFired', 'rescheduled', 'done'] as const;
+
+function classifyScheduleChange(
+  base: Reminder | undefined,
+  reminder: Reminder,
+): (typeof SCHEDULE_CHANGES)[number] {
+  const schedule = getSchedule(reminder);
+  const baseSchedule = base && getSchedule(base);
+  if (isSameJson(schedule, baseSchedule)) return 'none';
+  if (reminder.state === 'done') return 'done';
+  if (reminder.state !== 'fired') return 'rescheduled';
+  return isSameJson(schedule, { ...baseSchedule, state: 'fired' })
+    ? 'fired'
+    : 'rescheduledThenFired';
+}
+
+/** The schedule's fields depend on each other, so they all come from one side. */
+function mergeReminder(input: MergeInput<Reminder>): Reminder {
+  const { base, local, remote } = input;
+  const getRank = (side: Reminder) => SCHEDULE_CHANGES.indexOf(classifyScheduleChange(base, side));
+  return {
+    ...mergeFields(input),
+    ...getSchedule(getRank(local) > getRank(remote) ? local : remote),
+  };
+}
