@@ -22,6 +22,7 @@ export function createFakePhotoLibrary(): FakePhotoLibrary {
     pickImage: async () => library.nextImage,
     encodeSquareJpeg: async (_image, { sizePx, quality }) =>
       createFakeJpeg(Math.round(sizePx ** 2 * quality * library.bytesPerPixel)),
+    releaseImage() {},
   };
   return library;
 }

@@ -10,6 +10,7 @@ export const browserPhotoLibrary: PhotoLibrary = {
     const { src, width, height } = await loadImage(URL.createObjectURL(file));
     return { uri: src, width, height };
   },
+  releaseImage: ({ uri }) => URL.revokeObjectURL(uri),
   async encodeSquareJpeg({ uri, width, height }, { sizePx, quality }) {
     const side = Math.min(width, height);
     const canvas = new OffscreenCanvas(sizePx, sizePx);

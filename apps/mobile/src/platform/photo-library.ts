@@ -30,5 +30,9 @@ export function createPhotoLibrary(): PhotoLibrary {
       cacheFile.delete();
       return bytes;
     },
+    releaseImage({ uri }) {
+      const cacheFile = new File(uri);
+      if (cacheFile.exists) cacheFile.delete();
+    },
   };
 }

@@ -19,10 +19,14 @@ const ENCODING_STEPS = [
 export async function pickPhoto(library: PhotoLibrary): Promise<EncodedPhoto | null> {
   const image = await library.pickImage();
   if (!image) return null;
-  return {
-    photoBytes: await encodePhoto(library, image, PHOTO_FORMAT),
-    thumbnailBytes: await encodePhoto(library, image, THUMBNAIL_FORMAT),
-  };
+  try {
+    return {
+      photoBytes: await encodePhoto(library, image, PHOTO_FORMAT),
+      thumbnailBytes: await encodePhoto(library, image, THUMBNAIL_FORMAT),
+    };
+  } finally {
+    library.releaseImage(image);
+  }
 }
 
 export async function encodePhoto(

@@ -12,4 +12,6 @@ export interface PhotoLibrary {
     image: SourceImage,
     options: { sizePx: number; quality: number },
   ): Promise<Uint8Array>;
+  /** Deletes the picker's full-size copy from the app's cache. The library's original stays. */
+  releaseImage(image: SourceImage): void;
 }

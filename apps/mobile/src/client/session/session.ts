@@ -19,7 +19,7 @@ export type SessionState =
   | { status: 'signedOut' }
   | { status: 'signedIn'; account: Account; providerDisplayName?: string }
   | { status: 'erased'; scope: ErasureScope }
-  | { status: 'failed'; cause: 'newerFormat' | 'storage' };
+  | { status: 'failed'; cause: 'newerFormat' | 'erasureFailed' | 'storage' };
 
 /** Who is signed in on this app instance, and that user's open account. */
 export interface Session {
@@ -71,7 +71,8 @@ export function createSession(services: Services): Session {
         true,
       );
     } catch (error) {
-      const cause = getErrorCode(error) === 'newerFormat' ? 'newerFormat' : 'storage';
+      const code = getErrorCode(error);
+      const cause = code === 'newerFormat' || code === 'erasureFailed' ? code : 'storage';
       if (loadGeneration === generation) store.setState({ status: 'failed', cause }, true);
     }
   }
@@ -108,7 +109,7 @@ export function createSession(services: Services): Session {
         await eraseLocalData(account, scope);
         store.setState({ status: 'erased', scope }, true);
       } catch {
-        store.setState({ status: 'failed', cause: 'storage' }, true);
+        store.setState({ status: 'failed', cause: 'erasureFailed' }, true);
       }
     },
   };

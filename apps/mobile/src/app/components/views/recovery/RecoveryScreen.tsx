@@ -13,6 +13,10 @@ const TEXT_BY_CAUSE = {
     title: 'Wellmet couldn’t open your data',
     message: 'Nothing has been deleted. Check that your phone has free space, then try again.',
   },
+  erasureFailed: {
+    title: 'Deleting didn’t finish',
+    message: 'Some of your data is still on this phone. Try again to remove it.',
+  },
   unexpected: {
     title: 'Something went wrong',
     message: 'Your saved connections and notes are safe on this phone.',
