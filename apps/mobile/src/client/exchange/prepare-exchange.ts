@@ -1,8 +1,8 @@
-import { CodedError, MINUTE_MS, NearbyProtocolError, type ExchangePayload } from '@wellmet/core';
-import { awaitWithTimeout, waitForDelay } from '../async/timeout';
-import { isLinkError, type MessageSession } from '../nearby/message-session';
+import { MINUTE_MS, NearbyProtocolError, type ExchangePayload } from '@wellmet/core';
+import { awaitWithTimeout } from '../async/timeout';
+import type { MessageSession } from '../nearby/message-session';
 import { openPeerSession } from '../nearby/open-peer-session';
-import type { Clock } from '../services/clock';
+import { retryOnLinkError } from '../nearby/retry-on-link-error';
 import type { ExchangeContext } from './exchange-context';
 import { requestExchange } from './request-exchange';
 import type { ExchangeResult } from './save-exchanged-card';
@@ -11,7 +11,6 @@ import { initiateHandshake, type CompletedHandshake } from './secure-session';
 /** A link that waits for the scan occupies one of the issuer's 7. A later scan reconnects. */
 export const PREPARED_LINK_TIMEOUT_MS = MINUTE_MS;
 const EXCHANGE_TIMEOUT_MS = 15_000;
-const RETRY_DELAY_MS = 100;
 
 /** An exchange with one person that waits for the scan of their code. */
 export interface PreparedExchange {
@@ -109,20 +108,4 @@ async function closeOnFailure<Result>(session: MessageSession, result: Promise<R
     session.close();
     throw error;
   }
-}
-
-async function retryOnLinkError<Result>(
-  clock: Clock,
-  signal: AbortSignal,
-  task: (retryCount: number) => Promise<Result>,
-): Promise<Result> {
-  for (let retryCount = 0; !signal.aborted; retryCount += 1) {
-    try {
-      return await task(retryCount);
-    } catch (error) {
-      if (!isLinkError(error)) throw error;
-      if (!signal.aborted) await waitForDelay(clock, RETRY_DELAY_MS);
-    }
-  }
-  throw new CodedError('cancelled', 'signal was aborted');
 }
