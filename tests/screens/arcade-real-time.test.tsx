@@ -27,9 +27,6 @@ jest.mock('@wellmet/mobile/src/app/components/views/arcade/screens', () => {
   return { ARCADE_SCREENS: Object.fromEntries(profiledEntries) };
 });
 
-// One fake clock for the file: Reanimated's frame loop stalls if its pending frame is discarded.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-
 async function openSandRaking() {
   const game = {
     ...createSandGarden(1, 1),

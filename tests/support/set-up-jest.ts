@@ -31,4 +31,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 375, height: 80 }),
 }));
 
+// The app's own timers run on the virtual clock. This holds those of libraries, which would
+// otherwise render at arbitrary points of a test.
+jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+
 afterEach(() => jest.clearAllMocks());
