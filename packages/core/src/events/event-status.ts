@@ -10,9 +10,13 @@ export function hasEventEnded(event: EventRecord, nowMs: number): boolean {
   return !event.active || nowMs >= Date.parse(event.endAt);
 }
 
-/** Ties are broken by id, so that all phones of an account agree. */
+/** A tie goes to the shorter event, and then by id, so that all phones of an account agree. */
 function compareLatestStartFirst(first: EventRecord, second: EventRecord): number {
-  return Date.parse(second.startAt) - Date.parse(first.startAt) || (first.id < second.id ? -1 : 1);
+  return (
+    Date.parse(second.startAt) - Date.parse(first.startAt) ||
+    Date.parse(first.endAt) - Date.parse(second.endAt) ||
+    (first.id < second.id ? -1 : 1)
+  );
 }
 
 /** Of several events that contain `nowMs`, the one that started last is active. */

@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '../common';
 import type { Connection } from '../connections/connection';
 import { foldSearchText, parseSearchTerms } from '../connections/search-text';
 
-/** Each heartbeat is billed as one read per open listener. */
+/** Every open listener is billed for each heartbeat. */
 export const PRESENCE_HEARTBEAT_INTERVAL_MS = 15 * MINUTE_MS;
 /** Long enough for a talk or a meal, because a backgrounded app sends no heartbeat. */
 export const PRESENCE_MAX_AGE_MS = 2 * HOUR_MS;

@@ -1,7 +1,13 @@
-import type { QrPayload } from '@wellmet/core';
+import type { RoomDetails } from '@wellmet/core';
+
+export type EventTab = 'directory' | 'room';
 
 export type EventsParams = {
   Events: undefined;
-  EventDetail: { eventId: string };
-  ScannedRoom: { payload: Extract<QrPayload, { type: 'room' }> };
+  EventEditor: { eventId: string } | undefined;
+  EventDetail: { eventId: string; tab?: EventTab };
+  RoomCode: { room: RoomDetails };
+  RoomCodeEntry: undefined;
+  /** Also follows a typed code. */
+  ScannedRoom: { payload: RoomDetails };
 };
