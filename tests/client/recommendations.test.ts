@@ -9,10 +9,8 @@ import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { blockUser } from '@wellmet/mobile/src/client/blocking/block-user';
 import { deleteConnections } from '@wellmet/mobile/src/client/connections/delete-connections';
 import { mergeConnections } from '@wellmet/mobile/src/client/connections/merge-connections';
-import {
-  linkRecommendation,
-  receiveRecommendation,
-} from '@wellmet/mobile/src/client/recommendations/receive-recommendation';
+import { linkRecommendation } from '@wellmet/mobile/src/client/recommendations/link-recommendation';
+import { receiveRecommendation } from '@wellmet/mobile/src/client/recommendations/receive-recommendation';
 import {
   getSentPayload,
   sendRecommendation,
@@ -56,10 +54,10 @@ describe('sending', () => {
   });
 
   it.each([
-    ['subject', IVO, 1],
-    ['target', BEN, 1],
-    ['third person', buildConnection('Cleo Tanaka', { peerUserId: 'cleo' }), 0],
-  ])('lists the right count on the %s', async (_role, connection, expectedCount) => {
+    [1, 'the subject', IVO],
+    [1, 'the target', BEN],
+    [0, 'anyone else', buildConnection('Cleo Tanaka', { peerUserId: 'cleo' })],
+  ])('lists %d on %s', async (expectedCount, _role, connection) => {
     const { ada } = await recommendToBen();
     expect(findConnectionRecommendations(getRecommendations(ada), connection)).toHaveLength(
       expectedCount,
@@ -177,6 +175,13 @@ describe('meeting the recommended person later', () => {
     const recommendation = await getReceivedRecommendation(IVO_WITHOUT_APP);
     const connection = buildConnection(name, { peerUserId: 'ivo', card });
     expect(isRecommendationSubject(recommendation, connection)).toBe(expected);
+  });
+
+  it('detaches from a matching card that the user rejects', async () => {
+    const { ben, payload } = await recommendToBen(IVO_WITHOUT_APP);
+    await receiveRecommendation(ben, payload);
+    await linkRecommendation(ben, getRecommendations(ben)[0].id, undefined);
+    expect(isRecommendationSubject(getRecommendations(ben)[0], IVO_WITHOUT_APP)).toBe(false);
   });
 
   it('prefers the connection that the user links to a matching card', async () => {

@@ -74,6 +74,16 @@ describe('verifyLocation', () => {
     expect(await result).toMatchObject(expected);
   });
 
+  it('rejects a fix that arrives after a suspension, before the timeout has run', async () => {
+    const { world, account, fakes } = await startAda();
+    fakes.geolocation.setState({ delayMs: 2_000 });
+    const result = verifyLocation(account).catch((error) => error);
+    await world.clock.advance(1_000);
+    fakes.clock.getNowMs = () => world.clock.getNowMs() + 600_000;
+    await world.clock.advance(1_000);
+    expect(await result).toMatchObject({ code: 'fixTimeout' });
+  });
+
   it('rejects a fix that arrives in the background', async () => {
     const { world, account, fakes } = await startAda();
     fakes.geolocation.setState({ delayMs: 2_000 });

@@ -102,6 +102,12 @@ describe('the list', () => {
     expect(ada.screen.getByText(/^(Garden|Café Lumen)$/)).toHaveTextContent('Garden');
   });
 
+  it('names a sender who is no longer a connection', async () => {
+    const { ada } = await openPlaces([ROOFTOP]);
+    await ada.press('Want to go');
+    expect(ada.screen.getByText('Café · From Cleo Tanaka')).toBeOnTheScreen();
+  });
+
   it('stays on Want to go after a scan and a visit to another tab', async () => {
     const { ada } = await openPlaces();
     await scanCodes(ada, [LUMEN_CODE]);

@@ -18,13 +18,12 @@ export function getRecommendationCounterpart(recommendation: Recommendation): {
 
 /** Computed on reading, so a recommendation attaches however and whenever the person is added. */
 export function isRecommendationSubject(
-  { subjectConnectionId, subjectUserId, subjectCard }: Recommendation,
+  { subjectConnectionId, subjectUserId, subjectCard, isLinkManual }: Recommendation,
   connection: Connection,
 ): boolean {
   if (connection.id === subjectConnectionId) return true;
   const isOtherUser = subjectUserId !== undefined && connection.peerUserId !== undefined;
-  const isOtherConnectionChosen = subjectUserId === undefined && subjectConnectionId !== undefined;
-  if (isOtherUser || isOtherConnectionChosen || !subjectCard) return false;
+  if (isOtherUser || isLinkManual || !subjectCard) return false;
   return isCardOfSamePerson(subjectCard, connection.cardSnapshot);
 }
 

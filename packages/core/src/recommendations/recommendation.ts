@@ -24,6 +24,8 @@ export const recommendationSchema = z.looseObject({
   id: z.string(),
   /** Absent in a received recommendation of a person without the app, until the user links it. */
   subjectConnectionId: z.string().optional(),
+  /** The user has chosen or rejected the subject's connection, so cards are no longer matched. */
+  isLinkManual: z.boolean().optional(),
   subjectUserId: z.string().optional(),
   subjectCard: subjectCardSchema.optional(),
   /** In a received recommendation, the id of the user's own profile. */

@@ -59,6 +59,10 @@ it.each([
   expect(createSubjectCard({ ...CARD, links: [{ label: '', url }] }).links).toEqual([]);
 });
 
+it('keeps the name of a card whose phone is all zeros', () => {
+  expect(createSubjectCard({ ...CARD, phones: ['000'] }).displayName).toBe('Ivo Tarn');
+});
+
 it('keeps a link to a handle', () => {
   const links = [{ label: '', url: 'https://example.social/@ivo.tarn' }];
   expect(createSubjectCard({ ...CARD, links }).links).toEqual(links);

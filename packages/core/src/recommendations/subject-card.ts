@@ -22,7 +22,8 @@ function containsPhoneOrEmail(text: string, { phones = [], emails = [] }: CardFi
     INTERNATIONAL_PHONE_PATTERN.test(text) ||
     WHATSAPP_PHONE_PATTERN.test(text) ||
     emails.some((email) => text.toLowerCase().includes(email.toLowerCase())) ||
-    phones.some((phone) => compactText.includes(getPhoneIndexKey(phone)))
+    // A placeholder number such as "000" has an empty key, which every text includes.
+    phones.some((phone) => compactText.includes(getPhoneIndexKey(phone) || phone))
   );
 }
 

@@ -7,7 +7,7 @@ import {
 import type { AccountContext } from '../account/account-context';
 import { isUserBlocked } from '../blocking/is-user-blocked';
 
-export type RecommendationRefusal = 'senderBlocked' | 'wrongTarget';
+type RecommendationRefusal = 'senderBlocked' | 'wrongTarget';
 
 /** Returns undefined when the user may see and keep `payload`. */
 export function findRecommendationRefusal(
@@ -32,16 +32,4 @@ export async function receiveRecommendation(
   const createdAt = toIsoDateTime(account.services.clock.getNowMs());
   const recommendation = createRecommendation(payload, { direction: 'received', createdAt });
   if (!recommendations.get(recommendation.id)) await recommendations.save(recommendation);
-}
-
-/** Attaches a recommendation to a connection whose card has too little in common to match it. */
-export function linkRecommendation(
-  account: AccountContext,
-  recommendationId: string,
-  subjectConnectionId: string,
-): Promise<void> {
-  return account.records.recommendations.update(recommendationId, (recommendation) => ({
-    ...recommendation,
-    subjectConnectionId,
-  }));
 }

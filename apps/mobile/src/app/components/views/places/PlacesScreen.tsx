@@ -1,10 +1,12 @@
 import { useNavigation, type RouteProp } from '@react-navigation/native';
-import { formatCount } from '@wellmet/core';
+import type { FlashListRef } from '@shopify/flash-list';
+import { formatCount, type Place } from '@wellmet/core';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useNowMs } from '../../../hooks/use-now-ms';
 import type { TabParams } from '../../../navigation/route-params';
 import { spacing } from '../../../theme';
@@ -29,19 +31,28 @@ const STATUS_OPTIONS = [
 /** Resets whenever the route gets new params, so that a place just tagged or received shows. */
 function usePlaceFilter(params: TabParams['Places']) {
   const initialFilter: PlaceFilter = { status: params?.status ?? 'been', query: '' };
-  const [state, setState] = useState({ params, filter: initialFilter });
+  const [filter, setFilter] = useState(initialFilter);
+  const [appliedParams, setAppliedParams] = useState(params);
   // A press on the tab bar clears the params, which must not reset the filter.
-  const filter = params && params !== state.params ? initialFilter : state.filter;
-  const updateFilter = (changes: Partial<PlaceFilter>) =>
-    setState({ params, filter: { ...filter, ...changes } });
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    setFilter(initialFilter);
+  }
+  const updateFilter = (changes: Partial<PlaceFilter>) => setFilter({ ...filter, ...changes });
   return { filter, updateFilter };
 }
 
 export function PlacesScreen({ route }: { route: RouteProp<TabParams, 'Places'> }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { filter, updateFilter } = usePlaceFilter(route.params);
   const { placeCount, categories, activeCategory, results } = usePlaceList(filter);
+  const listRef = useRef<FlashListRef<Place>>(null);
+
+  useEffect(() => {
+    if (route.params) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [route.params]);
 
   function openPlace(placeId: string) {
     Keyboard.dismiss();
@@ -49,7 +60,7 @@ export function PlacesScreen({ route }: { route: RouteProp<TabParams, 'Places'> 
   }
 
   // Above the keyboard, the button would cover the results of a search.
-  const tagButton = filter.query === '' && (
+  const tagButton = !isKeyboardVisible && (
     <Button icon={MapPinPlus} label="Tag Here" onPress={() => navigation.navigate('TagPlace')} />
   );
   const listHeader = (
@@ -91,6 +102,7 @@ export function PlacesScreen({ route }: { route: RouteProp<TabParams, 'Places'> 
       {hasList ? (
         <RowList
           key={filter.status}
+          ref={listRef}
           data={results}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={listHeader}
@@ -98,7 +110,7 @@ export function PlacesScreen({ route }: { route: RouteProp<TabParams, 'Places'> 
             <EmptyState
               icon={SearchX}
               title="No places found"
-              message="Try another word or category, or look in the other list."
+              message="Try another word, category or list."
             />
           }
           renderItem={({ item }) => (

@@ -61,7 +61,7 @@ export function TagMatchDialog({ match, onFinish, onCancel }: TagMatchDialogProp
   return (
     <Sheet title="Which one is it?" onClose={onCancel}>
       <AppText variant="small" tone="muted">
-        You’re near {match.candidates.length} places from Want to go.
+        Near you, from Want to go:
       </AppText>
       <RowGroup>
         {match.candidates.map((place) => (

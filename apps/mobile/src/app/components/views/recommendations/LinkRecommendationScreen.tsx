@@ -1,5 +1,5 @@
 import type { Connection } from '@wellmet/core';
-import { linkRecommendation } from '../../../../client/recommendations/receive-recommendation';
+import { linkRecommendation } from '../../../../client/recommendations/link-recommendation';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';

@@ -18,7 +18,7 @@ export function RecommendationCodeScreen({ navigation, route }: ScreenProps<'Rec
       <PayloadCode
         payload={payload}
         title={payload.subjectCard.displayName}
-        instruction={`Ask ${target.card.displayName} to scan this in Wellmet.`}
+        instruction={`Ask ${target.card.displayName} to scan this.`}
       />
     </Screen>
   );

@@ -24,7 +24,7 @@ export function RecommendationContent({
   const isSubjectBlocked = useIsBlocked(subjectUserId ?? '');
   const subjectName = subjectCard?.displayName ?? 'someone';
   const caption =
-    direction === 'received' ? `Vouches for ${subjectName}` : `You told them about ${subjectName}`;
+    direction === 'received' ? `Vouches for ${subjectName}` : `You vouch for ${subjectName}`;
 
   return (
     <>

@@ -46,7 +46,7 @@ export function RecommendationDetailScreen({
     );
   }
   const { direction, reason, subjectUserId, subjectCard = subject?.cardSnapshot } = recommendation;
-  const title = direction === 'sent' ? 'Sent' : 'Received';
+  const title = direction === 'sent' ? 'Sent to' : 'For you';
   const payload = getSentPayload(account, recommendation, target);
   const codeButton = payload && (
     <Button
@@ -72,7 +72,7 @@ export function RecommendationDetailScreen({
         <ListRow icon={Trash} title="Delete" isDestructive onPress={deleteRecommendation.run} />
       </RowGroup>
       <AppText variant="caption" tone="muted" isCentered>
-        {title} {formatDate(recommendation.createdAt)}
+        Recommended on {formatDate(recommendation.createdAt)}
       </AppText>
     </Screen>
   );

@@ -1,16 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { getRecommendationCounterpart, type Recommendation } from '@wellmet/core';
 import { StyleSheet } from 'react-native';
+import { formatDate } from '../../../formatting/dates';
 import { spacing } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { Avatar } from '../../ui/elements/Avatar';
 import { ListRow } from '../../ui/elements/ListRow';
 import { usePerson } from '../shared-records/use-person';
-
-const DIRECTION_TEXTS = {
-  received: { preposition: 'From', subjectCaption: 'Vouches for them' },
-  sent: { preposition: 'To', subjectCaption: 'Got your recommendation' },
-};
 
 interface RecommendationRowProps {
   recommendation: Recommendation;
@@ -19,22 +15,24 @@ interface RecommendationRowProps {
 }
 
 export function RecommendationRow({ recommendation, isOnSubject }: RecommendationRowProps) {
-  const { id, subjectConnectionId, subjectCard, direction, reason } = recommendation;
+  const { id, subjectConnectionId, subjectCard, direction, reason, createdAt } = recommendation;
   const navigation = useNavigation();
   const counterpart = usePerson(getRecommendationCounterpart(recommendation));
   const subject = usePerson({
     connectionId: subjectConnectionId,
     savedName: subjectCard?.displayName,
   });
-  const { preposition, subjectCaption } = DIRECTION_TEXTS[direction];
+  const counterpartText = `${direction === 'sent' ? 'To' : 'From'} ${counterpart.card.displayName}`;
   const card = isOnSubject ? counterpart.card : { themeId: subjectCard?.themeId, ...subject.card };
-  const subtitle = isOnSubject ? subjectCaption : `${preposition} ${counterpart.card.displayName}`;
+  const [title, subtitle] = isOnSubject
+    ? [counterpartText, formatDate(createdAt)]
+    : [card.displayName, counterpartText];
 
   return (
     <ListRow
-      aria-label={`${card.displayName}. ${subtitle}`}
+      aria-label={`${title}. ${subtitle}`}
       accessibilityHint={reason}
-      title={card.displayName}
+      title={title}
       subtitle={subtitle}
       maxLineCount={1}
       leading={<Avatar person={card} />}

@@ -22,7 +22,7 @@ const DIRECTION_OPTIONS = [
 const EMPTY_TEXTS = {
   received: {
     title: 'None received yet',
-    message: 'When someone vouches for a person you should meet, scan their code.',
+    message: 'When a connection vouches for someone, scan their code.',
   },
   sent: {
     title: 'None sent yet',
@@ -38,7 +38,11 @@ export function RecommendationsScreen({ navigation }: ScreenProps<'Recommendatio
     recommendations[0]?.direction ?? 'received',
   );
   const rows = recommendations.filter((recommendation) => recommendation.direction === direction);
-  const openForm = () => navigation.navigate('Recommend', {});
+
+  function openForm() {
+    setDirection('sent');
+    navigation.navigate('Recommend', {});
+  }
 
   return (
     <Screen

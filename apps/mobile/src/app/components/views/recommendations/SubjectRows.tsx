@@ -1,7 +1,11 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Connection, Recommendation } from '@wellmet/core';
 import Link from 'lucide-react-native/icons/link';
+import Unlink from 'lucide-react-native/icons/unlink';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
+import { linkRecommendation } from '../../../../client/recommendations/link-recommendation';
+import { useAsyncAction } from '../../../hooks/use-async-action';
+import { useAccount } from '../../../providers/contexts';
 import { ListRow } from '../../ui/elements/ListRow';
 
 interface SubjectRowsProps {
@@ -13,7 +17,11 @@ interface SubjectRowsProps {
 export function SubjectRows({ recommendation, subject }: SubjectRowsProps) {
   const { id: recommendationId, direction, subjectUserId } = recommendation;
   const navigation = useNavigation();
-  // A user id identifies the subject beyond doubt, so only a subject without one can be linked.
+  const account = useAccount();
+  const unlinkSubject = useAsyncAction(() =>
+    linkRecommendation(account, recommendationId, undefined),
+  );
+  // A user id identifies one connection, so only a subject without one can be linked.
   const isLinkable = direction === 'received' && subjectUserId === undefined;
 
   return (
@@ -30,10 +38,13 @@ export function SubjectRows({ recommendation, subject }: SubjectRowsProps) {
           }
         />
       )}
-      {isLinkable && (
+      {isLinkable && subject && (
+        <ListRow icon={Unlink} title="Not this person" onPress={unlinkSubject.run} />
+      )}
+      {isLinkable && !subject && (
         <ListRow
           icon={Link}
-          title={subject ? 'Not this person' : 'I’ve met them'}
+          title="I’ve met them"
           hasChevron
           onPress={() => navigation.navigate('LinkRecommendation', { recommendationId })}
         />
