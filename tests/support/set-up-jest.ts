@@ -33,6 +33,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // The app's own timers run on the virtual clock. This holds those of libraries, which would
 // otherwise render at arbitrary points of a test.
-jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+beforeAll(() => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+});
 
 afterEach(() => jest.clearAllMocks());
