@@ -33,7 +33,7 @@ interface RoomDocument {
 interface EntryDocument {
   displayName: string;
   photo?: Bytes;
-  /** Null in the user's own new entry until the server has stored it. */
+  /** Null in the user's own entry while a write to it is pending. */
   lastSeenAt: Timestamp | null;
 }
 
@@ -49,8 +49,7 @@ function parseRoom(snapshot: DocumentSnapshot): RoomDetails | undefined {
 }
 
 function parseEntry(snapshot: QueryDocumentSnapshot): PresenceEntry | undefined {
-  // The `estimate` option would substitute the phone's clock for a pending heartbeat.
-  const entry = snapshot.data({ serverTimestamps: 'previous' }) as EntryDocument;
+  const entry = snapshot.data() as EntryDocument;
   if (!entry.lastSeenAt) return undefined;
   const photo = entry.photo?.toUint8Array();
   return {
@@ -106,7 +105,9 @@ export function createRoomPresence({ firestore }: FirebaseClients): RoomPresence
             if (entry) entriesByUserId.set(entry.userId, entry);
             else entriesByUserId.delete(change.doc.id);
           }
-          onEntries(snapshot.metadata.fromCache ? undefined : [...entriesByUserId.values()]);
+          if (snapshot.metadata.fromCache) return onEntries(undefined);
+          // A local write raises a snapshot even on a hanging network.
+          if (!snapshot.metadata.hasPendingWrites) onEntries([...entriesByUserId.values()]);
         },
         onRefused,
       );
