@@ -28,7 +28,7 @@ export function ScannedRoomScreen({ navigation, route }: ScreenProps<'ScannedRoo
   const accept = useAsyncAction(async ({ isJoining }: { isJoining: boolean }) => {
     const eventId = await saveRoomEvent(account, room);
     if (isJoining) await setJoinedRoom(account, room.roomId);
-    navigation.replace('EventDetail', { eventId, tab: isJoining ? 'room' : 'directory' });
+    navigation.popTo('EventDetail', { eventId, tab: isJoining ? 'room' : 'directory' });
   });
 
   if (hasEventEnded(event, nowMs)) {

@@ -1,4 +1,4 @@
-import { formatCount, type EventFields, type EventStatus } from '@wellmet/core';
+import { formatCount, HOUR_MS, type EventFields, type EventStatus } from '@wellmet/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { formatDay, formatDayAndTime, formatTime } from '../../../formatting/dates';
@@ -15,6 +15,12 @@ function formatDayInSentence(date: string, nowMs: number): string {
   return Math.abs(differenceInCalendarDays(date, nowMs)) <= 1 ? day.toLowerCase() : day;
 }
 
+/** The time for an end today or tonight, otherwise the day. */
+function formatEnd(endAt: string, nowMs: number): string {
+  const isSoon = isSameDay(endAt, nowMs) || Date.parse(endAt) - nowMs < 12 * HOUR_MS;
+  return isSoon ? formatTime(endAt) : formatDayInSentence(endAt, nowMs);
+}
+
 export function describeEventTime(
   { startAt, endAt }: EventFields,
   status: EventStatus,
@@ -22,7 +28,7 @@ export function describeEventTime(
 ): string {
   switch (status) {
     case 'running':
-      return `On until ${isSameDay(endAt, nowMs) ? formatTime(endAt) : formatDayInSentence(endAt, nowMs)}`;
+      return `On until ${formatEnd(endAt, nowMs)}`;
     case 'paused':
       return 'Paused for another event';
     case 'upcoming':
