@@ -14,8 +14,7 @@ import {
 import type { z } from 'zod';
 import type { AccountContext } from '../account/account-context';
 import { defineLocalValue, type LocalValue } from '../storage/local-values';
-
-const SEED_BYTES = 4;
+import { createGameSeed } from './game-seed';
 
 export interface SavedGame<Game extends EndlessGame> {
   /** Null until the game is first opened. */
@@ -52,8 +51,5 @@ export function loadGame<Game extends EndlessGame>(
 ): Game {
   const game = account.localValues.get(savedGame.localValue);
   if (game) return game;
-  const seed = account.services.random
-    .getRandomBytes(SEED_BYTES)
-    .reduce((value, byte) => value * 256 + byte, 0);
-  return savedGame.createLevel(seed, 1);
+  return savedGame.createLevel(createGameSeed(account.services.random), 1);
 }

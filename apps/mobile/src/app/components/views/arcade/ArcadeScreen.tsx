@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { EndlessGame } from '@wellmet/core';
+import type { EndlessGame, TwoPlayerGameId } from '@wellmet/core';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import {
@@ -15,9 +15,8 @@ import { spacing } from '../../../theme';
 import { Screen } from '../../ui/layout/Screen';
 import { Section } from '../../ui/layout/Section';
 import { useIsPro, useProGate } from '../billing/use-pro-gate';
-import type { MultiplayerParams } from '../multiplayer/route-params';
+import { TWO_PLAYER_GAMES } from '../multiplayer/game-descriptions';
 import { ChimeTileArt } from './chime-finder/chime-pictures';
-import { BoxClaimTileArt, OddShapeTileArt } from './duel-tile-art';
 import {
   CHIME_FINDER,
   PEBBLE_SORTING,
@@ -36,9 +35,6 @@ export function ArcadeScreen() {
   const navigation = useNavigation();
   const isPro = useIsPro();
   const runWithPro = useProGate();
-
-  const openPairing = (gameId: MultiplayerParams['GamePairing']['gameId']) =>
-    runWithPro('games', () => navigation.navigate('GamePairing', { gameId }));
 
   return (
     <Screen title="Arcade" headerLeft={null}>
@@ -72,20 +68,8 @@ export function ArcadeScreen() {
       </Section>
       <Section title="With someone nearby">
         <View style={styles.grid}>
-          <GameTile
-            title="Box Claim"
-            subtitle="Close more boxes"
-            Art={BoxClaimTileArt}
-            isLocked={!isPro}
-            onPress={() => openPairing('boxClaim')}
-          />
-          <GameTile
-            title="Odd Shape Duel"
-            subtitle="Spot it first"
-            Art={OddShapeTileArt}
-            isLocked={!isPro}
-            onPress={() => openPairing('oddShapeDuel')}
-          />
+          <TwoPlayerGameTile gameId="boxClaim" />
+          <TwoPlayerGameTile gameId="oddShapeDuel" />
         </View>
       </Section>
       <Section title="With headphones">
@@ -101,6 +85,22 @@ export function ArcadeScreen() {
         </View>
       </Section>
     </Screen>
+  );
+}
+
+function TwoPlayerGameTile({ gameId }: { gameId: TwoPlayerGameId }) {
+  const navigation = useNavigation();
+  const isPro = useIsPro();
+  const runWithPro = useProGate();
+  const { title, tagline, Art } = TWO_PLAYER_GAMES[gameId];
+  return (
+    <GameTile
+      title={title}
+      subtitle={tagline}
+      Art={Art}
+      isLocked={!isPro}
+      onPress={() => runWithPro('games', () => navigation.navigate('GamePairing', { gameId }))}
+    />
   );
 }
 

@@ -1,3 +1,6 @@
+import type { TwoPlayerGameId } from '@wellmet/core';
+
 export type MultiplayerParams = {
-  GamePairing: { gameId: 'boxClaim' | 'oddShapeDuel' };
+  GamePairing: { gameId: TwoPlayerGameId };
+  GameMatch: undefined;
 };

@@ -15,7 +15,7 @@ import { GradientBackground } from '../../../ui/layout/GradientBackground';
 import { useGamePreference } from './use-game-preference';
 
 /** A game cannot scroll, so larger text would take the board's space. */
-const MAX_FONT_SCALE = 1.3;
+export const MAX_GAME_FONT_SCALE = 1.3;
 
 /** Darkens a backdrop behind the header and the hint, to keep their text legible. */
 const SCRIM_GRADIENT = {
@@ -67,7 +67,7 @@ export function GameFrame({ title, status, hint, backdrop, toolbar, children }: 
               isCentered
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
             >
               {title}
             </AppText>
@@ -77,7 +77,7 @@ export function GameFrame({ title, status, hint, backdrop, toolbar, children }: 
                 tone="muted"
                 isCentered
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
               >
                 {status}
               </AppText>
@@ -94,7 +94,7 @@ export function GameFrame({ title, status, hint, backdrop, toolbar, children }: 
           variant="caption"
           tone="muted"
           isCentered
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
           style={styles.hint}
         >
           {hint}

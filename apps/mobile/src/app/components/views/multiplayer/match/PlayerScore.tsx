@@ -1,0 +1,80 @@
+import type { PlayerRole } from '@wellmet/core';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { applyOpacity, colors, radii, spacing } from '../../../../theme';
+import { playerColors } from '../../../../theme/two-player-colors';
+import { AppText } from '../../../ui/elements/AppText';
+import { Avatar } from '../../../ui/elements/Avatar';
+import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
+
+const AVATAR_SIZE = 32;
+
+interface PlayerScoreProps {
+  player: PlayerRole;
+  name: string;
+  avatar: ComponentProps<typeof Avatar>;
+  score: number;
+  isHighlighted: boolean;
+  /** Shown beside the score. */
+  children: ReactNode;
+}
+
+export function PlayerScore({
+  player,
+  name,
+  avatar,
+  score,
+  isHighlighted,
+  children,
+}: PlayerScoreProps) {
+  const color = playerColors[player].solid;
+  return (
+    <View
+      accessible
+      aria-label={`${name}: ${score}`}
+      style={[
+        styles.card,
+        isHighlighted && { borderColor: color, boxShadow: `0 0 12px ${applyOpacity(color, 0.5)}` },
+      ]}
+    >
+      <Avatar {...avatar} size={AVATAR_SIZE} />
+      <View style={styles.text}>
+        <AppText
+          variant="captionStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+        >
+          {name}
+        </AppText>
+        <View style={styles.scoreRow}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+            style={[styles.score, { color }]}
+          >
+            {score}
+          </AppText>
+          {children}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.card,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  text: { flex: 1 },
+  scoreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  score: { lineHeight: 24 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { colors, motion, radii, spacing } from '../../../../theme';
+import { AppText } from '../../../ui/elements/AppText';
+import { IconBadge } from '../../../ui/elements/IconBadge';
+import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
+import type { MatchResult } from './describe-result';
+
+/** Lets the players see the last move before the card covers it. */
+const ENTRY_DELAY_MS = 600;
+
+export function ResultCard({ icon, title, message, isWin }: MatchResult) {
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
+      <Animated.View
+        entering={FadeIn.delay(ENTRY_DELAY_MS).duration(motion.transitionDurationMs)}
+        style={styles.card}
+      >
+        <IconBadge icon={icon} size={56} tone={isWin ? 'warning' : 'default'} />
+        <AppText
+          role="heading"
+          variant="title"
+          isCentered
+          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        <AppText
+          variant="small"
+          tone="muted"
+          isCentered
+          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+        >
+          {message}
+        </AppText>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  card: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    minWidth: '70%',
+    padding: spacing.xl,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.borderFocused,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 12px 40px 8px ${colors.surface}`,
+  },
+});
