@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { onRequest, type Request, type Response } from 'firebase-functions/https';
+import { PUBLIC_FUNCTION_OPTIONS } from '../common/public-function';
 import { createAndroidAssetLinks, createAppleAssociation } from './app-links';
 import type { InviteSettings } from './invite-settings';
 import { renderPageHtml } from './page-html';
@@ -52,7 +53,7 @@ function sendPage(request: Request, response: Response, page: ReturnType<typeof 
 export function createInviteFunction(readSettings: () => InviteSettings) {
   let page: ReturnType<typeof buildPage> | undefined;
 
-  return onRequest({ invoker: 'public' }, (request, response) => {
+  return onRequest(PUBLIC_FUNCTION_OPTIONS, (request, response) => {
     response.set('X-Content-Type-Options', 'nosniff');
     if (request.method !== 'GET' && request.method !== 'HEAD') {
       response.set('Allow', 'GET, HEAD').sendStatus(405);

@@ -10,6 +10,7 @@ import {
   type Response,
 } from 'firebase-functions/https';
 import { createCallable } from '../common/callable';
+import { PUBLIC_FUNCTION_OPTIONS } from '../common/public-function';
 import { createApplePass } from './apple-pass';
 import { createDownloadToken, readDownloadToken } from './download-token';
 import { createGoogleSaveLink } from './google-pass';
@@ -68,8 +69,9 @@ export function createWalletFunctions(
       async (userId, request) => issuePassLink(await readSettings(), userId, request),
       options,
     ),
-    downloadWalletPass: onRequest({ ...options, invoker: 'public' }, async (request, response) =>
-      sendApplePass(await readSettings(), request, response),
+    downloadWalletPass: onRequest(
+      { ...options, ...PUBLIC_FUNCTION_OPTIONS },
+      async (request, response) => sendApplePass(await readSettings(), request, response),
     ),
   };
 }
