@@ -43,6 +43,9 @@ describe('matchesPeerName', () => {
     ['Zoë Tarn', 'zoe', true],
     ['Zoë Tarn', ' tarn  ZO', true],
     ['山田 花子', '花', true],
+    ['Łukasz Sørensen', 'lukasz sorensen', true],
+    // The iOS keyboard types a curly apostrophe, and Android's a straight one.
+    ["Sean O'Neil", 'o’neil', true],
     ['Zoë Tarn', 'zoe x', false],
   ])('compares %s with the query "%s"', (displayName, query, expected) => {
     expect(matchesPeerName(displayName, query)).toBe(expected);

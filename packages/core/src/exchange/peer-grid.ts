@@ -1,5 +1,7 @@
+import { foldSearchText, parseSearchTerms } from '../connections/search-text';
+
 /** A user id, or null where a bubble has left. */
-export type PeerGridCell = string | null;
+type PeerGridCell = string | null;
 
 /** The weight of a new sample once a signal has 1 / MIN_SAMPLE_WEIGHT samples. */
 const MIN_SAMPLE_WEIGHT = 0.1;
@@ -44,10 +46,6 @@ export function assignPeerGridCells(
 
 /** Ignores case and accents. Every word of `query` must occur in `displayName`. */
 export function matchesPeerName(displayName: string, query: string): boolean {
-  const normalizeText = (text: string) =>
-    text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-  const name = normalizeText(displayName);
-  return normalizeText(query)
-    .split(/\s+/)
-    .every((word) => name.includes(word));
+  const name = foldSearchText(displayName);
+  return parseSearchTerms(query).every((term) => name.includes(term));
 }
