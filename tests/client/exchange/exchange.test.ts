@@ -88,12 +88,41 @@ describe('an exchange', () => {
     expect(ben.fakes.bluetooth.getLinkCount()).toBe(0);
   });
 
-  it('frees a prepared link after 60 s, and reconnects at the scan', async () => {
+  it('frees a prepared link after 60 s', async () => {
+    const { ada, ben } = await world.startPair();
+    world.tapBubble(ada, ben);
+    await world.clock.advance(61_000);
+    expect(ben.fakes.bluetooth.getLinkCount()).toBe(0);
+  });
+
+  it('reconnects for a scan more than 60 s after the tap', async () => {
     const { ada, ben } = await world.startPair();
     const scanCode = world.tapBubble(ada, ben);
     await world.clock.advance(61_000);
-    expect(ben.fakes.bluetooth.getLinkCount()).toBe(0);
     expect(await world.settlePromise(scanCode())).toBe('created');
+  });
+});
+
+describe('an exchange that is prepared before its peer has a bubble', () => {
+  async function searchForBen() {
+    const ben = await world.startDiscoverablePhone('Ben', { photo: createPhoto(2) });
+    const ada = await world.startPhone('Ada');
+    const exchange = ada.account.nearby.prepareExchange(ben.userId);
+    await world.clock.advance(10_000);
+    return { ada, ben, exchange };
+  }
+
+  it('lets the thumbnail arrive', async () => {
+    const { ada } = await searchForBen();
+    const [peer] = ada.account.nearby.discovery.store.getState().peers;
+    expect(peer.thumbnailDataUri).toBeDefined();
+  });
+
+  it('connects before the user confirms it', async () => {
+    const { ada, ben, exchange } = await searchForBen();
+    void exchange.confirmExchange(getCode(ben));
+    await world.clock.advance(150);
+    expect(getConnections(ada)).toHaveLength(1);
   });
 });
 

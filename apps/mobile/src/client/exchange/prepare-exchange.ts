@@ -34,8 +34,24 @@ interface LinkAttempt {
 export function prepareExchange(context: ExchangeContext, peerUserId: string): PreparedExchange {
   const { clock } = context.account.services;
   const releaseScan = context.discovery.scan.retain();
-  let attempt: LinkAttempt | undefined = startAttempt();
+  let attempt = findPeer() ? startAttempt() : undefined;
+  const unsubscribeFromPeers = context.discovery.store.subscribe(connectAfterPreview);
   const cancelIdleTimeout = clock.scheduleTimeout(abortAttempt, PREPARED_LINK_TIMEOUT_MS);
+
+  function findPeer() {
+    return context.discovery.store.getState().peers.find(({ userId }) => userId === peerUserId);
+  }
+
+  /** For a peer that had no bubble yet. An earlier connect would cancel its thumbnail. */
+  function connectAfterPreview() {
+    const peer = findPeer();
+    if (peer && (!peer.photoId || peer.thumbnailDataUri)) attempt ??= startAttempt();
+  }
+
+  function stopPreparing() {
+    unsubscribeFromPeers();
+    cancelIdleTimeout();
+  }
 
   async function openChannel(signal: AbortSignal): Promise<CompletedHandshake> {
     const session = await openPeerSession(context, peerUserId, signal);
@@ -52,6 +68,7 @@ export function prepareExchange(context: ExchangeContext, peerUserId: string): P
   }
 
   function abortAttempt() {
+    stopPreparing();
     attempt?.controller.abort();
     attempt = undefined;
   }
@@ -78,7 +95,7 @@ export function prepareExchange(context: ExchangeContext, peerUserId: string): P
           `scanned userId ${payload.userId} differs from peerUserId ${peerUserId}`,
         );
       }
-      cancelIdleTimeout();
+      stopPreparing();
       attempt ??= startAttempt();
       try {
         const result = await awaitWithTimeout(
@@ -94,7 +111,6 @@ export function prepareExchange(context: ExchangeContext, peerUserId: string): P
       }
     },
     close() {
-      cancelIdleTimeout();
       abortAttempt();
       releaseScan();
     },
