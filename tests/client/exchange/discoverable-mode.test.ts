@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@wellmet/core';
 import { blockUser } from '@wellmet/mobile/src/client/blocking/block-user';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import {
   createExchangeWorld,
@@ -73,6 +73,29 @@ describe('discoverable mode', () => {
       expect(isAdvertising(ada)).toBe(expected);
     },
   );
+
+  it('sends no preview after 30 minutes when Android paused its timers for a dialog', async () => {
+    const ada = await world.startPhone('Ada');
+    const ben = await world.startPhone('Ben');
+    const scheduleTimeout = vi.spyOn(ada.account.services.clock, 'scheduleTimeout');
+    scheduleTimeout.mockReturnValue(() => undefined);
+    await ada.account.nearby.discoverable.turnOn();
+    scheduleTimeout.mockRestore();
+
+    await world.clock.advance(30 * MINUTE_MS);
+    await world.showCode(ben);
+    await world.clock.advance(5_000);
+    expect(getBubbleNames(ben)).toEqual([]);
+    expect(isAdvertising(ada)).toBe(false);
+  });
+
+  it('does not request a permission that is already granted', async () => {
+    const ada = await world.startPhone('Ada');
+    const requestPermission = vi.spyOn(ada.fakes.bluetoothCentral, 'requestPermission');
+    await world.showCode(ada);
+    expect(isAdvertising(ada)).toBe(true);
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
 
   it('stays off when the permission is denied', async () => {
     const ada = await world.startPhone('Ada');

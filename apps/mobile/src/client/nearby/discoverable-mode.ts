@@ -7,7 +7,7 @@ import { isRadioReady, type RadioStatus } from './radio-status';
 
 export const DISCOVERABLE_DURATION_MS = 30 * MINUTE_MS;
 
-export interface DiscoverableState {
+interface DiscoverableState {
   /** `timedOut` is off, except that the sessions already open may finish. */
   status: 'on' | 'off' | 'timedOut';
   expiresAtMs: number;
@@ -20,6 +20,8 @@ export interface DiscoverableMode {
   /** Requests the Bluetooth permission if necessary, and stays off without it. */
   turnOn(): Promise<void>;
   turnOff(): void;
+  /** Applies a missed timeout. Android runs no timers while a permission dialog stays open. */
+  expireIfOverdue(): void;
   /** Advertises under a new id, which makes nearby phones fetch the preview again. */
   restartAdvertising(): void;
   stop(): void;
@@ -79,6 +81,7 @@ export function startDiscoverableMode(
   }
 
   function handleExpiry() {
+    cancelExpiry?.();
     markAdvertisingStopped('timedOut');
     bluetoothPeripheral.stopAdvertising().catch(() => undefined);
     turnOffIfIdle();
@@ -102,6 +105,10 @@ export function startDiscoverableMode(
     store,
     turnOff,
     restartAdvertising,
+    expireIfOverdue() {
+      const { status, expiresAtMs } = store.getState();
+      if (status === 'on' && clock.getNowMs() >= expiresAtMs) handleExpiry();
+    },
     async turnOn() {
       await radio.requestBluetoothPermission();
       const { permission, isInForeground } = radio.store.getState();

@@ -55,6 +55,7 @@ export function startIncomingSessions(
   }
 
   async function serveLink(link: BluetoothLink) {
+    discoverable.expireIfOverdue();
     if (discoverable.store.getState().status !== 'on') return link.close();
     const session = createMessageSession(link, clock);
     const openSession: OpenSession = { direction: 'incoming', close: session.close };

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../services/subscription';
 /** Android can deliver a permission's result just before it reports the app as active again. */
 const DIALOG_DISMISSAL_MS = 1_000;
 
-export interface RadioState {
+interface RadioState {
   /** Undefined until read. */
   permission?: PermissionStatus;
   /** `unknown` until permission is granted. */
@@ -79,7 +79,9 @@ export function startRadioStatus({ appLifecycle, bluetoothCentral, clock }: Serv
     store,
     requestPermission,
     async requestBluetoothPermission() {
-      const permission = await requestPermission(bluetoothCentral);
+      let permission = await bluetoothCentral.getPermission();
+      // Android can pause the app for a request, even if the permission is already granted.
+      if (permission !== 'granted') permission = await requestPermission(bluetoothCentral);
       setPermission(permission);
       return permission;
     },
