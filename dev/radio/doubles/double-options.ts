@@ -8,4 +8,6 @@ export interface DoubleOptions {
   platform: PhonePlatform;
   /** Decides the format of the advertisements that this phone receives. */
   peerPlatform: PhonePlatform;
+  /** The MTU that the server assumes. Android's assumes 23 until it gets `onMtuChanged`. */
+  serverMtu?: number;
 }

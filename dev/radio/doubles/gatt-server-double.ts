@@ -1,6 +1,7 @@
 import { CodedError } from '@wellmet/core';
 import type { GattServerEvents } from '@wellmet/mobile/modules/gatt-server';
 import type { BluetoothLink } from '@wellmet/mobile/src/client/services/bluetooth-central';
+import { getMaxFrameBytes } from '@wellmet/mobile/src/platform/bluetooth/gatt-profile';
 import type { GattServer } from '@wellmet/mobile/src/platform/bluetooth/gatt-server-peripheral';
 import { createEmitter, type Emitter } from '../../fakes/emitter';
 import { SUBSCRIBE_MS } from '../link-model';
@@ -12,6 +13,7 @@ type EventEmitters = { [Name in keyof GattServerEvents]: Emitter<GattServerEvent
 export function createGattServerDouble({
   radio,
   bluetooth,
+  serverMtu,
 }: DoubleOptions): GattServer & { events: EventEmitters } {
   const { central, peripheral } = bluetooth;
   const subscribers = new Map<string, BluetoothLink>();
@@ -24,9 +26,10 @@ export function createGattServerDouble({
 
   peripheral.onLink((link) => {
     const centralId = `central-${radio.createId()}`;
+    const maxFrameBytes = serverMtu ? getMaxFrameBytes(serverMtu) : link.maxFrameBytes;
     const cancelSubscription = radio.clock.scheduleTimeout(() => {
       subscribers.set(centralId, link);
-      events.onSubscribe.emit({ centralId, maxFrameBytes: link.maxFrameBytes });
+      events.onSubscribe.emit({ centralId, maxFrameBytes });
     }, SUBSCRIBE_MS);
     link.onFrame((bytes) => events.onFrame.emit({ centralId, bytes }));
     link.onClose(() => {

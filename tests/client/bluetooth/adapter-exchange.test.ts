@@ -14,7 +14,7 @@ describe.each([
   ['ios', 'ios'],
 ] as const)('through the production adapters, %s scanning %s', (adaPlatform, benPlatform) => {
   /** Both phones are discoverable, and Ben shows his code. */
-  async function setUp() {
+  async function startAdapterPair({ serverMtu }: { serverMtu?: number } = {}) {
     const { clock, radio, startPhone } = createClientWorld();
 
     async function startAdapterPhone(
@@ -26,7 +26,13 @@ describe.each([
       const photo = { photoBytes, thumbnailBytes: createFakeJpeg(500) };
       const phone = await startPhone(displayName, { photo });
       const { bluetooth } = phone.fakes;
-      const adapters = createBluetoothAdapters({ radio, bluetooth, platform, peerPlatform });
+      const adapters = createBluetoothAdapters({
+        radio,
+        bluetooth,
+        platform,
+        peerPlatform,
+        serverMtu,
+      });
       Object.assign(phone.fakes, {
         bluetoothCentral: adapters.central,
         bluetoothPeripheral: adapters.peripheral,
@@ -58,33 +64,39 @@ describe.each([
   }
 
   it.each([23, 185, 517])('saves both cards at MTU %i', async (mtu) => {
-    const { radio, exchangeCards, getSavedNames } = await setUp();
+    const { radio, exchangeCards, getSavedNames } = await startAdapterPair();
     radio.settings.mtu = mtu;
     await exchangeCards();
     expect(getSavedNames()).toEqual([['Ben'], ['Ada']]);
   });
 
   it('transfers both photos', async () => {
-    const { ada, ben, exchangeCards, readSavedPhoto } = await setUp();
+    const { ada, ben, exchangeCards, readSavedPhoto } = await startAdapterPair();
+    await exchangeCards();
+    expect([await readSavedPhoto(ada), await readSavedPhoto(ben)]).toEqual([BEN_PHOTO, ADA_PHOTO]);
+  });
+
+  it('transfers both photos when writes are larger than notifications', async () => {
+    const { ada, ben, exchangeCards, readSavedPhoto } = await startAdapterPair({ serverMtu: 23 });
     await exchangeCards();
     expect([await readSavedPhoto(ada), await readSavedPhoto(ben)]).toEqual([BEN_PHOTO, ADA_PHOTO]);
   });
 
   it('disconnects afterwards', async () => {
-    const { ada, exchangeCards } = await setUp();
+    const { ada, exchangeCards } = await startAdapterPair();
     await exchangeCards();
     expect(ada.fakes.bluetooth.getLinkCount()).toBe(0);
   });
 
   it.each(['status133', 'timeout'] as const)('retries after the fault %s', async (fault) => {
-    const { ada, exchangeCards, getSavedNames } = await setUp();
+    const { ada, exchangeCards, getSavedNames } = await startAdapterPair();
     ada.fakes.bluetooth.failNextConnects(fault);
     await exchangeCards();
     expect(getSavedNames()).toEqual([['Ben'], ['Ada']]);
   });
 
   it.each([1, 4, 7])('retries after a link drops at frame %i', async (frameCount) => {
-    const { ada, exchangeCards, getSavedNames } = await setUp();
+    const { ada, exchangeCards, getSavedNames } = await startAdapterPair();
     ada.fakes.bluetooth.dropLinkAfterFrames(frameCount);
     await exchangeCards();
     expect(getSavedNames()).toEqual([['Ben'], ['Ada']]);

@@ -3,10 +3,10 @@ import { ADVERTISEMENT_ID, recordScan } from '../../support/radio-world';
 import { createPhonePair, IMPLEMENTATIONS } from './implementations';
 
 describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) => {
-  const setUp = () => createPhonePair(implementation);
+  const createFixture = () => createPhonePair(implementation);
 
   it('reports an advertiser every 200 ms', async () => {
-    const { clock, ada, ben } = await setUp();
+    const { clock, ada, ben } = await createFixture();
     const scan = recordScan(ada);
     await clock.advance(400);
     const expected = {
@@ -18,14 +18,14 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('does not report its own advertisement', async () => {
-    const { clock, ben } = await setUp();
+    const { clock, ben } = await createFixture();
     const scan = recordScan(ben);
     await clock.advance(1_000);
     expect(scan.advertisements).toEqual([]);
   });
 
   it('does not report a peer that stopped advertising', async () => {
-    const { clock, ada, ben } = await setUp();
+    const { clock, ada, ben } = await createFixture();
     const scan = recordScan(ada);
     await ben.peripheral.stopAdvertising();
     await clock.advance(1_000);
@@ -33,20 +33,20 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('does not resume advertising after a power cycle', async () => {
-    const { ben } = await setUp();
+    const { ben } = await createFixture();
     ben.setPoweredOn(false);
     ben.setPoweredOn(true);
     expect(ben.getAdvertisementId()).toBeUndefined();
   });
 
   it('leaves no timer after a scan stops', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     recordScan(ada).stop();
     expect(clock.getTimerCount()).toBe(0);
   });
 
   it('keeps a second scan running when the first stops', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     const [firstScan, secondScan] = [recordScan(ada), recordScan(ada)];
     firstScan.stop();
     await clock.advance(200);
@@ -54,7 +54,7 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('ends a scan with poweredOff, and does not resume it', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     const scan = recordScan(ada);
     ada.setPoweredOn(false);
     ada.setPoweredOn(true);
@@ -63,7 +63,7 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('ends a scan with locationServicesOff', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     ada.setLocationServicesOn(false);
     const scan = recordScan(ada);
     await clock.advance(1_000);
@@ -71,7 +71,7 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('starts a new scan after a failed one', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     recordScan(ada);
     ada.setPoweredOn(false);
     ada.setPoweredOn(true);
@@ -81,7 +81,7 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
   });
 
   it('reports the current state, then each change', async () => {
-    const { clock, ada } = await setUp();
+    const { clock, ada } = await createFixture();
     const states: string[] = [];
     ada.central.onStateChange((state) => states.push(state));
     await clock.advance(0);
@@ -93,7 +93,7 @@ describe.each(IMPLEMENTATIONS)('scanning and advertising: %s', (implementation) 
     ['setPoweredOn', 'poweredOff'],
     ['setAdvertisingSupported', 'advertisingUnsupported'],
   ] as const)('after %s(false), rejects startAdvertising with %s', async (control, code) => {
-    const { ada } = await setUp();
+    const { ada } = await createFixture();
     ada[control](false);
     await expect(ada.peripheral.startAdvertising(ADVERTISEMENT_ID)).rejects.toMatchObject({ code });
   });

@@ -3,7 +3,7 @@ import { ADVERTISEMENT_ID, createRadioWorld, recordIncomingLinks } from '../../s
 
 const centralId = 'AA:BB:CC:DD:EE:FF';
 
-function setUp() {
+function createFixture() {
   const { clock, createAdapterPhone } = createRadioWorld();
   const phone = createAdapterPhone('android');
   const { events } = phone.gattServer;
@@ -18,7 +18,7 @@ function setUp() {
 }
 
 it('publishes the UUIDs that released apps look for', async () => {
-  const { phone } = setUp();
+  const { phone } = createFixture();
   const startPeripheral = vi.spyOn(phone.gattServer, 'startPeripheral');
   await phone.peripheral.startAdvertising('Ab-_09xZ');
   expect(startPeripheral).toHaveBeenCalledWith({
@@ -30,14 +30,14 @@ it('publishes the UUIDs that released apps look for', async () => {
 });
 
 it('reports no link for a central that never subscribes', async () => {
-  const { clock, links, emitFrame } = setUp();
+  const { clock, links, emitFrame } = createFixture();
   emitFrame(1);
   await clock.advance(5_000);
   expect(links).toEqual([]);
 });
 
 it('keeps the order of frames before and after the subscription', () => {
-  const { links, emitFrame, emitSubscribe } = setUp();
+  const { links, emitFrame, emitSubscribe } = createFixture();
   emitFrame(1);
   emitFrame(2);
   emitSubscribe();
@@ -46,7 +46,7 @@ it('keeps the order of frames before and after the subscription', () => {
 });
 
 it('discards a frame that precedes the subscription by 1 s', async () => {
-  const { clock, links, emitFrame, emitSubscribe } = setUp();
+  const { clock, links, emitFrame, emitSubscribe } = createFixture();
   emitFrame(1);
   await clock.advance(1_000);
   emitSubscribe();
@@ -54,7 +54,7 @@ it('discards a frame that precedes the subscription by 1 s', async () => {
 });
 
 it('replaces the link of a central that subscribes again', () => {
-  const { links, emitFrame, emitSubscribe } = setUp();
+  const { links, emitFrame, emitSubscribe } = createFixture();
   emitSubscribe();
   emitSubscribe();
   emitFrame(1);
@@ -65,7 +65,7 @@ it('replaces the link of a central that subscribes again', () => {
 });
 
 it("keeps the frames of an ignored link out of that central's next link", () => {
-  const { links, emitFrame, emitSubscribe, emitUnsubscribe } = setUp();
+  const { links, emitFrame, emitSubscribe, emitUnsubscribe } = createFixture();
   emitSubscribe();
   links[0].close();
   emitFrame(1);
@@ -76,7 +76,7 @@ it("keeps the frames of an ignored link out of that central's next link", () => 
 });
 
 it('closes a link whose notification fails', async () => {
-  const { phone, links, emitSubscribe } = setUp();
+  const { phone, links, emitSubscribe } = createFixture();
   vi.spyOn(phone.gattServer, 'sendFrame').mockRejectedValue(new Error('status 129'));
   emitSubscribe();
   await expect(links[0].sendFrame(Uint8Array.of(1))).rejects.toMatchObject({
@@ -90,7 +90,7 @@ it.each([
   ['unsupported', 'unsupported'],
   ['ERR_UNEXPECTED', 'advertisingFailed'],
 ])('reports the native start error %s as %s', async (nativeCode, code) => {
-  const { phone } = setUp();
+  const { phone } = createFixture();
   vi.spyOn(phone.gattServer, 'startPeripheral').mockRejectedValue({ code: nativeCode });
   await expect(phone.peripheral.startAdvertising(ADVERTISEMENT_ID)).rejects.toMatchObject({ code });
 });

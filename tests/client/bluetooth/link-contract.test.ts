@@ -3,7 +3,7 @@ import { recordLink } from '../../support/radio-world';
 import { createPhonePair, IMPLEMENTATIONS } from './implementations';
 
 describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
-  async function setUp(mtu = 185) {
+  async function createFixture(mtu = 185) {
     const world = await createPhonePair(implementation);
     world.radio.settings.mtu = mtu;
     return { ...world, ...(await world.openLink(world.ada, world.ben)) };
@@ -14,7 +14,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
     [185, 182],
     [517, 512],
   ])('at MTU %i has maxFrameBytes %i on both ends', async (mtu, expected) => {
-    const { centralLink, peripheralLink } = await setUp(mtu);
+    const { centralLink, peripheralLink } = await createFixture(mtu);
     expect([centralLink.maxFrameBytes, peripheralLink.maxFrameBytes]).toEqual([expected, expected]);
   });
 
@@ -22,7 +22,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
     ['centralLink', 'peripheralLink'],
     ['peripheralLink', 'centralLink'],
   ] as const)('carries every byte value in order from %s to %s', async (sender, receiver) => {
-    const world = await setUp(517);
+    const world = await createFixture(517);
     const frames = [Array.from({ length: 512 }, (_, index) => index % 256), [255], [0, 1]];
     for (const frame of frames) await world[sender].sendFrame(Uint8Array.from(frame));
     await world.clock.advance(100);
@@ -39,7 +39,8 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('notifies only the addressed central', async () => {
-    const { clock, createPhone, openLink, ben, centralLink, peripheralLink } = await setUp();
+    const { clock, createPhone, openLink, ben, centralLink, peripheralLink } =
+      await createFixture();
     const other = await openLink(createPhone(), ben);
     await peripheralLink.sendFrame(Uint8Array.of(1));
     await other.peripheralLink.sendFrame(Uint8Array.of(2));
@@ -48,14 +49,14 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('rejects a frame above maxFrameBytes', async () => {
-    const { centralLink } = await setUp();
+    const { centralLink } = await createFixture();
     await expect(centralLink.sendFrame(new Uint8Array(183))).rejects.toThrow(
       'frame length 183 exceeds maxFrameBytes 182',
     );
   });
 
   it('closes both ends once when the central closes twice', async () => {
-    const { clock, centralLink, peripheralLink } = await setUp();
+    const { clock, centralLink, peripheralLink } = await createFixture();
     centralLink.close();
     centralLink.close();
     await clock.advance(100);
@@ -67,14 +68,14 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
     ['ben', 'setPoweredOn'],
     ['ben', 'setInRange'],
   ] as const)('closes both ends after %s.%s(false)', async (phoneName, control) => {
-    const world = await setUp();
+    const world = await createFixture();
     world[phoneName][control](false);
     await world.clock.advance(0);
     expect([world.centralLink.closeCount, world.peripheralLink.closeCount]).toEqual([1, 1]);
   });
 
   it('calls an onClose listener that was added after the close', async () => {
-    const { clock, centralLink } = await setUp();
+    const { clock, centralLink } = await createFixture();
     centralLink.close();
     const lateRecord = recordLink(centralLink);
     await clock.advance(0);
@@ -82,7 +83,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('rejects a waiting sendFrame with disconnected when the link drops', async () => {
-    const { ben, centralLink } = await setUp();
+    const { ben, centralLink } = await createFixture();
     for (let index = 0; index < 4; index++) await centralLink.sendFrame(Uint8Array.of(index));
     const waitingSend = centralLink.sendFrame(Uint8Array.of(4));
     ben.dropLinks();
@@ -90,7 +91,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('rejects sendFrame on a closed link with disconnected', async () => {
-    const { peripheralLink } = await setUp();
+    const { peripheralLink } = await createFixture();
     peripheralLink.close();
     await expect(peripheralLink.sendFrame(Uint8Array.of(1))).rejects.toMatchObject({
       code: 'disconnected',
@@ -98,7 +99,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('leaves the central connected but ignored when the peripheral closes', async () => {
-    const { clock, centralLink, peripheralLink } = await setUp();
+    const { clock, centralLink, peripheralLink } = await createFixture();
     peripheralLink.close();
     await centralLink.sendFrame(Uint8Array.of(1));
     await clock.advance(100);
@@ -106,7 +107,7 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('stays open after stopAdvertising', async () => {
-    const { clock, ben, centralLink, peripheralLink } = await setUp();
+    const { clock, ben, centralLink, peripheralLink } = await createFixture();
     await ben.peripheral.stopAdvertising();
     await peripheralLink.sendFrame(Uint8Array.of(1));
     await clock.advance(100);
@@ -114,20 +115,20 @@ describe.each(IMPLEMENTATIONS)('link: %s', (implementation) => {
   });
 
   it('closes when its peripheral stops', async () => {
-    const { ben, peripheralLink } = await setUp();
+    const { ben, peripheralLink } = await createFixture();
     await ben.peripheral.stop();
     expect(peripheralLink.closeCount).toBe(1);
   });
 
   it("stays open when the central's own peripheral stops", async () => {
-    const { clock, ada, centralLink } = await setUp();
+    const { clock, ada, centralLink } = await createFixture();
     await ada.peripheral.stop();
     await clock.advance(100);
     expect(centralLink.closeCount).toBe(0);
   });
 
   it('has no timer while idle', async () => {
-    const { clock, centralLink } = await setUp();
+    const { clock, centralLink } = await createFixture();
     await centralLink.sendFrame(Uint8Array.of(1));
     await clock.advance(100);
     expect(clock.getTimerCount()).toBe(0);

@@ -2,16 +2,16 @@ import { describe, expect, it } from 'vitest';
 import { ADVERTISEMENT_ID, recordScan } from '../../support/radio-world';
 import { createPhonePair } from './implementations';
 
-const setUp = () => createPhonePair('simulator');
+const createFixture = () => createPhonePair('simulator');
 
-async function setUpLink() {
-  const world = await setUp();
+async function openSimulatedLink() {
+  const world = await createFixture();
   return { ...world, ...(await world.openLink(world.ada, world.ben)) };
 }
 
 describe('limits', () => {
   it('runs one connect at a time', async () => {
-    const { clock, createPhone, connectPhones, ada, ben } = await setUp();
+    const { clock, createPhone, connectPhones, ada, ben } = await createFixture();
     const cy = createPhone();
     await cy.peripheral.startAdvertising(ADVERTISEMENT_ID);
     ada.central.connect(ben.getDeviceId());
@@ -20,13 +20,13 @@ describe('limits', () => {
   });
 
   it('refuses an eighth link', async () => {
-    const { createPhone, connectPhones, ada, ben } = await setUp();
+    const { createPhone, connectPhones, ada, ben } = await createFixture();
     for (let index = 0; index < 7; index++) await connectPhones(createPhone(), ben);
     await expect(connectPhones(ada, ben)).rejects.toMatchObject({ code: 'connectFailed' });
   });
 
   it('transmits queued frames 7.5 ms apart', async () => {
-    const { clock, radio, centralLink } = await setUpLink();
+    const { clock, radio, centralLink } = await openSimulatedLink();
     const capture = radio.startCapture();
     await centralLink.sendFrame(Uint8Array.of(1));
     await centralLink.sendFrame(Uint8Array.of(2));
@@ -38,7 +38,7 @@ describe('limits', () => {
   });
 
   it('loses queued frames when the central disconnects', async () => {
-    const { clock, centralLink, peripheralLink } = await setUpLink();
+    const { clock, centralLink, peripheralLink } = await openSimulatedLink();
     await centralLink.sendFrame(Uint8Array.of(1));
     centralLink.close();
     await clock.advance(100);
@@ -48,7 +48,7 @@ describe('limits', () => {
 
 describe('faults', () => {
   it.each([0, 1, 3])('drops the link after %i frames', async (frameCount) => {
-    const { clock, ben, centralLink, peripheralLink } = await setUpLink();
+    const { clock, ben, centralLink, peripheralLink } = await openSimulatedLink();
     ben.dropLinkAfterFrames(frameCount);
     for (let index = 0; index < 4; index++) await centralLink.sendFrame(Uint8Array.of(index));
     await clock.advance(100);
@@ -56,7 +56,7 @@ describe('faults', () => {
   });
 
   it('delivers frames to a stalled phone only when it resumes', async () => {
-    const { clock, ben, centralLink, peripheralLink } = await setUpLink();
+    const { clock, ben, centralLink, peripheralLink } = await openSimulatedLink();
     ben.setStalled(true);
     await centralLink.sendFrame(Uint8Array.of(1));
     clock.scheduleTimeout(() => ben.setStalled(false), 10_000);
@@ -64,7 +64,7 @@ describe('faults', () => {
   });
 
   it('releases the link, scan and advertisement of a killed app', async () => {
-    const { clock, ben, centralLink } = await setUpLink();
+    const { clock, ben, centralLink } = await openSimulatedLink();
     recordScan(ben);
     ben.killApp();
     expect(centralLink.closeCount).toBe(1);
@@ -73,7 +73,7 @@ describe('faults', () => {
   });
 
   it('completes a connect when the peer returns into range', async () => {
-    const { clock, connectPhones, ada, ben } = await setUp();
+    const { clock, connectPhones, ada, ben } = await createFixture();
     ben.setInRange(false);
     clock.scheduleTimeout(() => ben.setInRange(true), 3_000);
     await connectPhones(ada, ben);
@@ -81,13 +81,13 @@ describe('faults', () => {
   });
 
   it('times out for a rotated deviceId', async () => {
-    const { clock, connectPhones, ada, ben } = await setUp();
+    const { clock, connectPhones, ada, ben } = await createFixture();
     clock.scheduleTimeout(ben.rotateDeviceId, 100);
     await expect(connectPhones(ada, ben)).rejects.toMatchObject({ code: 'timeout' });
   });
 
   it('refuses a scan without permission', async () => {
-    const { clock, createSimulatedPhone } = await setUp();
+    const { clock, createSimulatedPhone } = await createFixture();
     const phone = createSimulatedPhone();
     phone.central.permission.status = 'blocked';
     const scan = recordScan(phone);
@@ -96,7 +96,7 @@ describe('faults', () => {
   });
 
   it('fails the fraction connectFailureRate of 1,000 connects', async () => {
-    const { radio, connectPhones, ada, ben } = await setUp();
+    const { radio, connectPhones, ada, ben } = await createFixture();
     radio.settings.connectFailureRate = 0.2;
     let failureCount = 0;
     for (let index = 0; index < 1_000; index++) {
@@ -107,7 +107,7 @@ describe('faults', () => {
   });
 
   it('drops the fraction linkDropRate of 1,000 links', async () => {
-    const { clock, radio, connectPhones, ada, ben } = await setUp();
+    const { clock, radio, connectPhones, ada, ben } = await createFixture();
     Object.assign(radio.settings, { linkDropRate: 0.2, linkDropMaxFrameCount: 1 });
     let dropCount = 0;
     for (let index = 0; index < 1_000; index++) {

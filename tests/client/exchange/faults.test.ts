@@ -92,6 +92,18 @@ describe('a link fault', () => {
     expect(await world.settlePromise(scanCode())).toBe('created');
   });
 
+  it('is repaired when only a timeout shows that the issuer closed the link', async () => {
+    const { ada, ben } = await world.startPair();
+    const { bluetoothPeripheral } = ben.fakes;
+    bluetoothPeripheral.stop = bluetoothPeripheral.stopAdvertising;
+    const scanCode = world.tapBubble(ada, ben);
+    await world.clock.advance(2_000);
+    ben.account.nearby.discoverable.turnOff();
+    await world.showCode(ben);
+    expect(ada.fakes.bluetooth.getLinkCount()).toBe(1);
+    expect(await world.settlePromise(scanCode())).toBe('created');
+  });
+
   it('ends the exchange after 15 s when the issuer is out of range', async () => {
     const { ada, ben } = await world.startPair();
     ben.fakes.bluetooth.setInRange(false);
