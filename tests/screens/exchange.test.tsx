@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { encodeWellmetQr } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { startHallPhone } from '@wellmet/dev/sample-data/simulated-hall';
@@ -43,13 +44,18 @@ describe('Scan Confirm', () => {
     expect(await ben.readRecords('meetups')).toEqual([]);
   });
 
-  it('explains a foreign code, and then accepts the right one', async () => {
+  it('explains a foreign code and saves nothing', async () => {
     const { ada, ben } = await launchPair();
     await openScanConfirm(world, ada, ben, 'Ben');
     await ada.scanText('https://example.com/menu');
     expect(ada.screen.getByText('That code isn’t for swapping cards')).toBeOnTheScreen();
     expect(await ada.readRecords('connections')).toEqual([]);
+  });
 
+  it('accepts the peer’s code after a foreign code', async () => {
+    const { ada, ben } = await launchPair();
+    await openScanConfirm(world, ada, ben, 'Ben');
+    await ada.scanText('https://example.com/menu');
     await ada.scanText(ben.readQrCode());
     await world.advance(EXCHANGE_MS);
     expect(ada.screen.getByText('Designer')).toBeOnTheScreen();
@@ -152,7 +158,7 @@ describe('an arriving card', () => {
 });
 
 describe('an exchange code in the general scanner', () => {
-  it('finishes with one tap and no second scan', async () => {
+  it('finishes with one tap on the bubble and no second scan', async () => {
     const { ada, ben } = await launchPair();
     await ben.press('Turn on and show my code');
     await ada.press('Scan a code');
@@ -160,7 +166,9 @@ describe('an exchange code in the general scanner', () => {
     await world.advance(DISCOVERY_MS);
     expect(await ben.readRecords('connections')).toEqual([]);
 
-    await ada.press('Swap cards');
+    const layout = { width: 320, height: 200 };
+    fireEvent(ada.screen.getByTestId('radar'), 'layout', { nativeEvent: { layout } });
+    await ada.press('Swap cards with Ben');
     await world.advance(150);
     expect(ada.screen.getByText('Designer')).toBeOnTheScreen();
   });

@@ -39,7 +39,7 @@ export const scenario: Scenario = {
     await ada.press('Scan a code');
     await ada.waitForText('You get their card, and they get yours.');
     await capture(ada, 'scanned-exchange');
-    await ada.press('Swap cards');
+    await ada.press('Swap cards with Ben Lindqvist');
     await ada.waitForText('Product designer');
 
     await ben.seed({ card: { headline: 'Head of design', company: 'Fjord Studio' } });

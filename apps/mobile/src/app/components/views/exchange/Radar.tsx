@@ -31,7 +31,7 @@ export function Radar({ title, message, isSearching, renderCenter }: RadarProps)
   return (
     <View style={styles.container}>
       <View
-        aria-hidden
+        testID="radar"
         onLayout={(event) => setSize(event.nativeEvent.layout.height)}
         style={styles.area}
       >
@@ -87,9 +87,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: MIN_SIZE,
     maxHeight: MAX_SIZE,
-    pointerEvents: 'none',
   },
   rings: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
-  ring: { borderRadius: radii.pill, borderWidth: 1.5, borderColor: colors.borderFocused },
+  ring: {
+    borderRadius: radii.pill,
+    borderWidth: 1.5,
+    borderColor: colors.borderFocused,
+    pointerEvents: 'none',
+  },
   text: { gap: spacing.xs, maxWidth: 320 },
 });

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
 import { Button } from '../../ui/buttons/Button';
+import { PressableScale } from '../../ui/buttons/PressableScale';
 import { Avatar } from '../../ui/elements/Avatar';
 import { EmptyState } from '../../ui/elements/EmptyState';
 import { IconBadge } from '../../ui/elements/IconBadge';
@@ -89,7 +90,9 @@ function PeerSearchScreen({ payload }: { payload: ExchangePayload }) {
         title={peer.displayName}
         message="You get their card, and they get yours."
         renderCenter={(size) => (
-          <Avatar person={peer} dataUri={peer.thumbnailDataUri} size={size} hasRing />
+          <PressableScale aria-label={`Swap cards with ${peer.displayName}`} onPress={swapCards}>
+            <Avatar person={peer} dataUri={peer.thumbnailDataUri} size={size} hasRing />
+          </PressableScale>
         )}
       />
     </Screen>
