@@ -2,6 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { MINUTE_MS } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { startHallPhone } from '@wellmet/dev/sample-data/simulated-hall';
+import { Platform } from 'react-native';
 import { createAppWorld } from '../support/app-world';
 
 let world: ReturnType<typeof createAppWorld>;
@@ -36,6 +37,18 @@ describe('Home', () => {
     const ada = await launchWithPermission('blocked');
     await ada.press('Open Settings');
     expect(ada.fakes.linking.openedUrls).toEqual(['app-settings:']);
+  });
+
+  it.each([
+    [30, 'Location'],
+    [31, 'Nearby devices'],
+  ])('names the permission of Android API level %i as Settings does', async (apiLevel, name) => {
+    const replacedPlatform = jest.replaceProperty(Platform, 'OS', 'android');
+    const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+    const ada = await launchWithPermission('blocked');
+    replacedPlatform.restore();
+    versionSpy.mockRestore();
+    expect(ada.screen.getByText(new RegExp(`^Allow ${name} `))).toBeOnTheScreen();
   });
 
   it('removes the banner when the user returns from Settings', async () => {
@@ -114,6 +127,14 @@ describe('the exchange code', () => {
     await ada.press('Turn on and show my code');
     expect(ada.screen.getByRole('heading', { name: title })).toBeOnTheScreen();
     expect(ada.screen.queryByTestId('qr-code')).toBeNull();
+  });
+
+  it('leads to the contact code when Bluetooth is off', async () => {
+    const ada = await world.launchApp('Ada');
+    await world.runAction(() => ada.fakes.bluetooth.setPoweredOn(false));
+    await ada.press('Turn on and show my code');
+    await ada.press('Show my contact code');
+    expect(ada.readQrCode()).toMatch(/^BEGIN:VCARD/);
   });
 
   it('is new, and one tap away, after the app was in the background', async () => {

@@ -15,15 +15,19 @@ import { ReceivedCards, useReceivedConnectionIds } from './ReceivedCards';
 import { useAdvertisingProblem } from './use-bluetooth-problems';
 import { useDiscoverable } from './use-discoverable';
 
+interface ExchangeCodePanelProps {
+  onShowContactCode(): void;
+}
+
 /** The exchange code, or the reason why a scan of it could not succeed. */
-export function ExchangeCodePanel() {
+export function ExchangeCodePanel({ onShowContactCode }: ExchangeCodePanelProps) {
   const { codes } = useAccount().nearby;
   const payload = useStore(codes.store, (state) => state.payload);
   const qrCodes = useMemo(() => payload && encodeWellmetQr(payload), [payload]);
   const receivedConnectionIds = useReceivedConnectionIds();
   useFocusEffect(codes.startRotation);
 
-  if (!qrCodes) return <CodeUnavailableState />;
+  if (!qrCodes) return <CodeUnavailableState onShowContactCode={onShowContactCode} />;
   return (
     <>
       <QrCode codes={qrCodes} accessibilityLabel="Your code for swapping cards" />
@@ -36,13 +40,19 @@ export function ExchangeCodePanel() {
   );
 }
 
-function CodeUnavailableState() {
+function CodeUnavailableState({ onShowContactCode }: ExchangeCodePanelProps) {
   const { codes } = useAccount().nearby;
   const hasFailed = useStore(codes.store, (state) => state.hasFailed);
   const problem = useAdvertisingProblem();
   const { isOn, turnOn } = useDiscoverable();
 
-  if (problem) return <BluetoothProblemState {...problem} />;
+  if (problem) {
+    return (
+      <BluetoothProblemState {...problem}>
+        <Button variant="secondary" label="Show my contact code" onPress={onShowContactCode} />
+      </BluetoothProblemState>
+    );
+  }
   if (!isOn) {
     return (
       <EmptyState

@@ -7,6 +7,7 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
 import type { ButtonAction } from '../../ui/buttons/Button';
 import type { Icon } from '../../ui/elements/icon';
+import { describeBluetoothPermission } from './bluetooth-permission-text';
 
 export interface BluetoothProblem {
   icon: Icon;
@@ -24,7 +25,7 @@ function useRadioProblem(): BluetoothProblem | undefined {
     return {
       icon: BluetoothOff,
       title: 'Bluetooth access is off',
-      message: 'Allow it to find people nearby and swap cards.',
+      message: describeBluetoothPermission(),
       action: { label: 'Open Settings', onPress: services.linking.openAppSettings },
     };
   }
@@ -39,7 +40,7 @@ function useRadioProblem(): BluetoothProblem | undefined {
     return {
       icon: BluetoothOff,
       title: 'This phone can’t swap over Bluetooth',
-      message: 'Share your Invite or Contact code from My QR instead.',
+      message: 'Share your Invite or Contact code instead.',
     };
   }
   return undefined;
@@ -104,7 +105,7 @@ export function useUnrequestedPermissionProblem(): BluetoothProblem | undefined 
   return {
     icon: Bluetooth,
     title: 'Swap over Bluetooth',
-    message: 'Cards travel straight from phone to phone, so this works with no signal.',
+    message: `${describeBluetoothPermission()} It works with no signal.`,
     action: { label: 'Continue', onPress: requestPermission.run },
   };
 }

@@ -1,22 +1,8 @@
 import { useStore } from 'zustand';
 import { useAsyncAction } from '../../../hooks/use-async-action';
-import { useConfirm, type ConfirmOptions } from '../../../providers/ConfirmProvider';
+import { useConfirm } from '../../../providers/ConfirmProvider';
 import { useAccount } from '../../../providers/contexts';
-
-const PERMISSION_EXPLANATION: ConfirmOptions = {
-  title: 'Find people nearby',
-  message:
-    'Wellmet uses Bluetooth, so it works with no signal. Only someone who scans your code gets your card.',
-  confirmLabel: 'Continue',
-  cancelLabel: 'Not now',
-};
-
-const SETTINGS_EXPLANATION: ConfirmOptions = {
-  title: 'Allow Bluetooth in Settings',
-  message: 'Wellmet needs Bluetooth to find people nearby and swap cards.',
-  confirmLabel: 'Open Settings',
-  cancelLabel: 'Not now',
-};
+import { describeBluetoothPermission } from './bluetooth-permission-text';
 
 /** `turnOn` explains the Bluetooth permission before the system asks for it. */
 export function useDiscoverable() {
@@ -24,14 +10,29 @@ export function useDiscoverable() {
   const requestConfirmation = useConfirm();
   const isOn = useStore(nearby.discoverable.store, (state) => state.status === 'on');
 
+  function explainPermission() {
+    return requestConfirmation({
+      title: 'Find people nearby',
+      message: `${describeBluetoothPermission()} Only someone who scans your code gets your card.`,
+      confirmLabel: 'Continue',
+      cancelLabel: 'Not now',
+    });
+  }
+
+  async function offerSettings() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Allow access in Settings',
+      message: describeBluetoothPermission(),
+      confirmLabel: 'Open Settings',
+      cancelLabel: 'Not now',
+    });
+    if (isConfirmed) await services.linking.openAppSettings();
+  }
+
   const turnOn = useAsyncAction(async () => {
     const permission = await services.bluetoothCentral.getPermission();
-    if (permission === 'blocked') {
-      if (await requestConfirmation(SETTINGS_EXPLANATION)) await services.linking.openAppSettings();
-      return;
-    }
-    if (permission === 'undetermined' && !(await requestConfirmation(PERMISSION_EXPLANATION)))
-      return;
+    if (permission === 'blocked') return offerSettings();
+    if (permission === 'undetermined' && !(await explainPermission())) return;
     await nearby.discoverable.turnOn();
   });
 

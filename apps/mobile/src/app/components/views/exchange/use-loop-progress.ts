@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 
 /**
- * A value whose fractional part cycles once per `periodMs`, on the UI thread. It holds still while
+ * A value whose fractional part cycles once per `periodMs`, on the UI thread. It is paused while
  * disabled, behind another screen and under reduced motion.
  */
 export function useLoopProgress(periodMs: number, isEnabled = true): SharedValue<number> {

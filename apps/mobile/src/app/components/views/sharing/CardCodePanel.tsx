@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { QrCode } from '../../ui/elements/QrCode';
+import { CardCodeNotes } from './CardCodeNotes';
 import { SharedFieldsRow } from './SharedFieldsRow';
 import { SharedFieldsSheet } from './SharedFieldsSheet';
 import { useCardCode, type CardCodeMode } from './use-card-code';
@@ -18,23 +21,31 @@ const MODE_TEXTS = {
 
 /** A code for a person without the app. */
 export function CardCodePanel({ mode }: { mode: CardCodeMode }) {
-  const { text, ...codeFields } = useCardCode(mode);
+  const code = useCardCode(mode);
   const [isChoosingFields, setIsChoosingFields] = useState(false);
   const { codeLabel, caption } = MODE_TEXTS[mode];
 
   return (
     <>
-      <QrCode codes={[text]} accessibilityLabel={codeLabel} />
-      <SharedFieldsRow {...codeFields} onPress={() => setIsChoosingFields(true)} />
+      <View style={styles.code}>
+        <QrCode codes={[code.text]} accessibilityLabel={codeLabel} />
+        <CardCodeNotes code={code} />
+      </View>
+      <SharedFieldsRow
+        includedFields={code.includedFields}
+        onPress={() => setIsChoosingFields(true)}
+      />
       <AppText variant="small" tone="muted" isCentered>
-        {caption} Once shared, it can’t be updated or taken back.
+        {caption}
       </AppText>
       {isChoosingFields && (
         <SharedFieldsSheet
-          omittedFields={codeFields.omittedFields}
+          omittedFields={code.omittedFields}
           onClose={() => setIsChoosingFields(false)}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ code: { gap: spacing.xs } });

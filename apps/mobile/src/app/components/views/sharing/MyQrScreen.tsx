@@ -69,7 +69,11 @@ export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
           onPress={() => selectMode('vcard')}
         />
       )}
-      {mode === 'exchange' ? <ExchangeCodePanel /> : <CardCodePanel mode={mode} />}
+      {mode === 'exchange' ? (
+        <ExchangeCodePanel onShowContactCode={() => selectMode('vcard')} />
+      ) : (
+        <CardCodePanel mode={mode} />
+      )}
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 import { Button } from '../../ui/buttons/Button';
 import { AppText } from '../../ui/elements/AppText';
 import { Sheet } from '../../ui/modals/Sheet';
+import { CardCodeNotes } from './CardCodeNotes';
 import { SharedFieldsRow } from './SharedFieldsRow';
 import { SharedFieldsSheet } from './SharedFieldsSheet';
 import { useCardCode } from './use-card-code';
@@ -26,7 +27,7 @@ interface WalletSheetProps {
 }
 
 export function WalletSheet({ onConfirm, onClose }: WalletSheetProps) {
-  const { text: inviteLink, ...codeFields } = useCardCode('invite');
+  const code = useCardCode('invite');
   const [isChoosingFields, setIsChoosingFields] = useState(false);
   const wallet = Platform.OS === 'android' ? 'google' : 'apple';
   const { buttonLabel, privacyNote } = WALLET_TEXTS[wallet];
@@ -34,18 +35,26 @@ export function WalletSheet({ onConfirm, onClose }: WalletSheetProps) {
   if (isChoosingFields) {
     return (
       <SharedFieldsSheet
-        omittedFields={codeFields.omittedFields}
+        omittedFields={code.omittedFields}
         onClose={() => setIsChoosingFields(false)}
       />
     );
   }
   return (
     <Sheet title="Wallet pass" onClose={onClose}>
-      <SharedFieldsRow {...codeFields} onPress={() => setIsChoosingFields(true)} />
+      <SharedFieldsRow
+        includedFields={code.includedFields}
+        onPress={() => setIsChoosingFields(true)}
+      />
+      <CardCodeNotes code={code} />
       <AppText variant="small" tone="muted" isCentered>
         Show your invite code without opening the app. {privacyNote}
       </AppText>
-      <Button label={buttonLabel} icon={Wallet} onPress={() => onConfirm({ wallet, inviteLink })} />
+      <Button
+        label={buttonLabel}
+        icon={Wallet}
+        onPress={() => onConfirm({ wallet, inviteLink: code.text })}
+      />
     </Sheet>
   );
 }

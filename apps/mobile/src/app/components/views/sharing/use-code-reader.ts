@@ -11,7 +11,7 @@ import { useServices } from '../../../providers/contexts';
 
 const STATUS_DURATION_MS = 5_000;
 
-export type RoutedPayload = Extract<QrPayload, { type: keyof typeof QR_ROUTES }>;
+type RoutedPayload = Extract<QrPayload, { type: keyof typeof QR_ROUTES }>;
 export type ScanStatus =
   | QrPartProgress
   | { type: 'webLink'; url: string }
