@@ -45,12 +45,21 @@ describe('the bubbles', () => {
     expect(getBubbleNames(ada)).toEqual(['Ben', 'Cleo', 'Dev']);
   });
 
-  it('keep their positions when people move, until the user sorts them', async () => {
+  async function reverseDistances() {
     const { ada, ben, dev } = await startGroup();
     ben.fakes.bluetooth.setDistanceMeters(30);
     dev.fakes.bluetooth.setDistanceMeters(1);
     await world.clock.advance(10_000);
+    return { ada };
+  }
+
+  it('keep their positions when people move', async () => {
+    const { ada } = await reverseDistances();
     expect(getBubbleNames(ada)).toEqual(['Ben', 'Cleo', 'Dev']);
+  });
+
+  it('are sorted by current distance on request', async () => {
+    const { ada } = await reverseDistances();
     ada.account.nearby.discovery.sortPeers();
     expect(getBubbleNames(ada)).toEqual(['Dev', 'Cleo', 'Ben']);
   });

@@ -6,7 +6,7 @@ const STORE_SIGNING_OID = '1.2.840.113635.100.6.11.1';
 const STORE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
 
 /** Base64 DER certificates. */
-export interface CertificateChain {
+interface CertificateChain {
   leaf: string;
   intermediate: string;
   root: string;

@@ -1,6 +1,6 @@
 import { NearbyProtocolError } from './protocol-error';
 
-export const MAX_NEARBY_MESSAGE_BYTES = 65_536;
+const MAX_NEARBY_MESSAGE_BYTES = 65_536;
 
 const PREFIX_MORE = 1;
 const PREFIX_LAST = 0;
@@ -22,7 +22,7 @@ export function splitIntoFrames(message: Uint8Array, maxFrameBytes: number): Uin
   return frames;
 }
 
-export interface FrameAssembler {
+interface FrameAssembler {
   /** Returns the message that `frame` completes. After a throw, discard the assembler. */
   addFrame(frame: Uint8Array): Uint8Array | undefined;
 }

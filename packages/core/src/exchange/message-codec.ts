@@ -10,11 +10,11 @@ const FORMAT_BYTES = { json: 1, image: 2, encrypted: 3 };
 
 const envelopeSchema = z.looseObject({ v: z.number() });
 
-export interface JsonNearbyMessage {
+interface JsonNearbyMessage {
   type: string;
   [field: string]: unknown;
 }
-export type BinaryNearbyMessage = { type: 'image' | 'encrypted'; bytes: Uint8Array };
+type BinaryNearbyMessage = { type: 'image' | 'encrypted'; bytes: Uint8Array };
 export type NearbyMessage = JsonNearbyMessage | BinaryNearbyMessage;
 
 function isBinaryMessage(message: NearbyMessage): message is BinaryNearbyMessage {

@@ -18,7 +18,6 @@ export const encryptedMessageSchema = z.object({
   type: z.literal('encrypted'),
   bytes: bytesSchema,
 });
-export type EncryptedMessage = z.infer<typeof encryptedMessageSchema>;
 
 export const previewRequestSchema = z.object({
   type: z.literal('previewRequest'),

@@ -14,7 +14,7 @@ const CIPHER_KEY_BYTES = 32;
 const CIPHER_NONCE_BYTES = 12;
 
 /** The initiator is the Bluetooth central: the scanner, or the phone that requests a card. */
-export type ChannelRole = 'initiator' | 'responder';
+type ChannelRole = 'initiator' | 'responder';
 
 export interface ChannelCipher {
   encrypt(plaintext: Uint8Array): Uint8Array;
@@ -30,7 +30,7 @@ export interface KeyAgreement {
   createCipher(qrNonce?: string): ChannelCipher;
 }
 
-export interface PendingHandshake {
+interface PendingHandshake {
   ownHandshake: Handshake;
   /** Does the slow curve arithmetic, which needs no QR nonce and so can precede the scan. */
   agreeOnKeys(peerHandshake: Handshake): KeyAgreement;

@@ -42,7 +42,7 @@ const inviteJsonSchema = z.object({
   ),
 });
 
-export type ParsedInviteLink =
+type ParsedInviteLink =
   { type: 'card'; card: CardFields } | { type: 'damaged' } | { type: 'newerVersion' };
 
 function omitIfEmpty<Item>(items: Item[] | undefined): Item[] | undefined {

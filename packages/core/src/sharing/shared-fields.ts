@@ -20,7 +20,7 @@ export interface SharedField {
 }
 
 /** Whether each field is shared, by `SharedField.key`. */
-export type FieldChoices = Record<string, boolean>;
+type FieldChoices = Record<string, boolean>;
 
 function getMethodKey({ kind, url, text }: ContactMethod): string {
   return `${kind}:${url ?? text}`;

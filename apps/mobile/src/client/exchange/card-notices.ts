@@ -15,7 +15,6 @@ const cardChangeSchema = z.object({
   changedAt: dateTimeSchema,
   fieldNames: z.array(cardFieldNameSchema),
 });
-export type CardChange = z.infer<typeof cardChangeSchema>;
 
 const keyChangeSchema = z.object({
   connectionId: z.string(),

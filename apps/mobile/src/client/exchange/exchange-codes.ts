@@ -10,7 +10,7 @@ import type { DiscoverableMode } from '../nearby/discoverable-mode';
 import type { Unsubscribe } from '../services/subscription';
 import { getOrCreateIdentity } from './own-identity';
 
-export interface ExchangeCodeState {
+interface ExchangeCodeState {
   /** Defined only while a scan of it can succeed. */
   payload?: ExchangePayload;
   /** The identity key could not be stored. */

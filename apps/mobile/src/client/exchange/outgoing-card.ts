@@ -2,7 +2,7 @@ import { computePhotoId, type ExchangePacket, type Profile } from '@wellmet/core
 import type { AccountContext } from '../account/account-context';
 import { getOwnProfile, getThumbnailName } from '../profile/own-profile';
 
-export interface OutgoingPhoto {
+interface OutgoingPhoto {
   id: string;
   bytes: Uint8Array;
   /** Empty if the thumbnail's file is missing. */

@@ -24,8 +24,8 @@ interface FetchJob {
 }
 
 /** Fetches previews, then newer cards: one link at a time, strongest signal first. */
-export interface BackgroundFetcher {
-  /** Works through the fetches that are due. Does nothing while one is running. */
+interface BackgroundFetcher {
+  /** Runs the fetches that are due. Does nothing while one is running. */
   fetchDue(): void;
   cancel(): void;
 }

@@ -14,12 +14,12 @@ import { createSharedScan, type SharedScan } from './shared-scan';
 const SAMPLING_DURATION_MS = 1_000;
 const UPDATE_INTERVAL_MS = 500;
 
-export interface DiscoveryState {
+interface DiscoveryState {
   /** One entry per unblocked user, in grid order: nearest first at the time they appeared. */
   peers: readonly NearbyPeer[];
   /** `peers` with null where a bubble has left, so that the others keep their positions. */
   grid: readonly (NearbyPeer | null)[];
-  /** A phone nearby speaks another version of the protocol. */
+  /** A phone nearby uses another version of the protocol. */
   isUpdateNeeded: boolean;
 }
 
@@ -45,7 +45,7 @@ export function startDiscovery(
   const fetcher = createBackgroundFetcher(account, advertisers, sessions, publishPeers);
   let cancelUpdate: Unsubscribe | undefined;
 
-  /** Keeps the order of `candidates`. Of a user's several advertisement ids, the live one wins. */
+  /** Keeps the order of `candidates`. Of a user's several advertisement ids, keeps the latest. */
   function indexByUserId(candidates: Advertiser[]): Map<string, Advertiser> {
     const advertisersByUserId = new Map<string, Advertiser>();
     for (const advertiser of candidates) {
@@ -79,7 +79,7 @@ export function startDiscovery(
 
   const subscriptions = [
     account.records.blocks.store.subscribe(() => publishPeers()),
-    // A session that the user waits for has the radio to itself.
+    // A session that the user waits for preempts background fetches.
     sessions.store.subscribe(() => {
       if (sessions.hasAny(isOutgoing)) fetcher.cancel();
     }),

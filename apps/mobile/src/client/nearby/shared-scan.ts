@@ -5,7 +5,7 @@ import type { Services } from '../services/services';
 import type { Unsubscribe } from '../services/subscription';
 import { isRadioReady, type RadioStatus } from './radio-status';
 
-export interface ScanState {
+interface ScanState {
   isActive: boolean;
   failure?: 'locationServicesOff' | 'scanFailed';
 }

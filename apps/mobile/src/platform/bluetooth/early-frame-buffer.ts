@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../../client/services/subscription';
 const SUBSCRIPTION_TIMEOUT_MS = 1_000;
 
 /**
- * Holds the writes that overtook their central's subscription. They expire, because iOS does not
+ * Buffers the writes that precede their central's subscription. They expire, because iOS does not
  * report the disconnect of a central that never subscribed.
  */
 export function createEarlyFrameBuffer(clock: Clock) {
