@@ -66,6 +66,13 @@ describe('launch of a signed-in user', () => {
     expect(ada.screen.getByRole('tab', { name: 'Home' })).toBeSelected();
   });
 
+  it('deletes the files that the previous launch exported', async () => {
+    const ada = await createAppWorld().launchApp('Ada', {
+      configure: (fakes) => fakes.shareSheet.cachedFileNames.add('people.csv'),
+    });
+    expect(ada.fakes.shareSheet.cachedFileNames.size).toBe(0);
+  });
+
   it('asks for an update when the stored format is newer', async () => {
     const ada = await createAppWorld().launchApp('Ada', {
       configure: (fakes) => fakes.disk.entries.set('accounts/ada/formatVersion', '99'),

@@ -81,6 +81,8 @@ export function createSession(services: Services): Session {
     store,
     reload,
     start() {
+      // Exports hold private notes. The next launch repeats a failed deletion.
+      services.shareSheet.deleteSharedFiles().catch(() => undefined);
       void reload();
       return () => closeAccount('loading');
     },
