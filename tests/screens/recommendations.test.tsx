@@ -147,7 +147,7 @@ describe('a received recommendation', () => {
     await ben.press('Ivo Tarn. From Ada Okafor');
     await ben.press('I’ve met them');
     await ben.press('Glacier Guy');
-    await ben.press('Open connection');
+    await ben.press(/^You’ve met/);
     expect(ben.screen.getByLabelText(/^From Ada Okafor/)).toBeOnTheScreen();
   });
 

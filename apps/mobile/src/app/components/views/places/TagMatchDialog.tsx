@@ -49,7 +49,7 @@ export function TagMatchDialog({ match, onFinish, onCancel }: TagMatchDialogProp
     return (
       <Dialog
         title="You made it"
-        message={`${match.previous.name} moved from Want to go to Been.`}
+        message={`${match.previous.name} was in Want to go. Now it’s in Been.`}
         illustration={<CategoryIcon category={match.previous.category} size={sizes.control} />}
         onClose={acceptMove}
       >

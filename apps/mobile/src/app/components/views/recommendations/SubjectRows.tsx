@@ -28,7 +28,6 @@ export function SubjectRows({ recommendation, subject }: SubjectRowsProps) {
     <>
       {subject && (
         <ListRow
-          aria-label="Open connection"
           icon={UserRoundCheck}
           title="You’ve met"
           subtitle={subject.cardSnapshot.displayName}
