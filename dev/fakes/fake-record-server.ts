@@ -26,7 +26,6 @@ export interface FakeCloudCopy {
 
 export interface FakeRecordServer {
   copiesByUserId: Map<string, FakeCloudCopy>;
-  deletedUserIds: Set<string>;
   /** Both throw `rejected` where the security rules deny the write. */
   getWritableCopy(target: SyncTarget): FakeCloudCopy;
   commitWrites(target: SyncTarget, writes: readonly RecordWrite[]): void;
@@ -99,7 +98,6 @@ export function createFakeRecordServer({
 
   return {
     copiesByUserId,
-    deletedUserIds,
     getWritableCopy,
     commitWrites(target, writes) {
       const copy = getWritableCopy(target);

@@ -44,6 +44,16 @@ it('leaves the user id only in reports', async () => {
   expect(await findPathsWithText(userId)).toEqual([`reports/${report.id}`]);
 });
 
+it('ends the user’s access to other users’ cards, and leaves their records alone', async () => {
+  const { account, session, userId } = await startEmulatorAccount({});
+  const connection = buildBen({ peerUserId: userId });
+  const peer = await startSyncedUser({ records: { connections: [connection] } });
+  await deleteAllData(account, session);
+  expect(await findPathsWithText(userId)).toEqual([
+    `users/${peer.userId}/records/connections.${connection.id}`,
+  ]);
+});
+
 it('deletes the Auth user', async () => {
   const { account, session, userId } = await startEmulatorAccount({});
   await deleteAllData(account, session);

@@ -2,6 +2,7 @@ import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { deleteConnections } from '@wellmet/mobile/src/client/connections/delete-connections';
 import { logMeetup } from '@wellmet/mobile/src/client/connections/log-meetup';
 import { mergeConnections } from '@wellmet/mobile/src/client/connections/merge-connections';
+import { setTextDraft } from '@wellmet/mobile/src/client/connections/text-drafts';
 import { restoreRecoveredRecord } from '@wellmet/mobile/src/client/sync/restore-recovered-record';
 import { describe, expect, it } from 'vitest';
 import {
@@ -160,6 +161,14 @@ describe.each([
       editBen({ account }, { lastInteractionAt: '2027-03-01T10:00:00.000Z' }),
     );
     expect(getRecovered(first)).toMatchObject([{ value: { id: BEN_ID } }]);
+  });
+
+  it('recovers a draft that was too long to save', async () => {
+    const text = 'a'.repeat(5_001);
+    const { second } = await runConflict(({ account }) =>
+      setTextDraft(account, BEN_ID, 'notes', { baseText: '', text }),
+    );
+    expect(getRecovered(second)).toMatchObject([{ value: { notes: text } }]);
   });
 
   it('recovers nothing for a change without text', async () => {

@@ -181,6 +181,15 @@ describe('a connection’s photo', () => {
     expect([...second.fakes.disk.files.values()]).toEqual([buildJpeg(2)]);
   });
 
+  it('arrives at the next launch after its download failed', async () => {
+    const { ada, second } = await startWithPhoto();
+    await saveConnectionPhoto(ada.account, BEN_ID, buildJpeg(2));
+    vi.spyOn(second.fakes.cloudRecords, 'fetchPhoto').mockRejectedValueOnce(new Error('outage'));
+    await syncPhones(ada, second);
+    await second.restart();
+    expect([...second.fakes.disk.files.values()]).toEqual([buildJpeg(2)]);
+  });
+
   it('is deleted everywhere with the connection', async () => {
     const { world, ada, second } = await startWithPhoto();
     await deleteConnections(ada.account, [BEN_ID]);

@@ -16,10 +16,10 @@ export async function startEmulatorAccount(seed?: AccountSeed, loginId?: string)
 
 /** Searches the paths and fields of every document in the emulator's database. */
 export async function findPathsWithText(text: string): Promise<string[]> {
-  const { FIRESTORE_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
-  const rootPath = `projects/${GCLOUD_PROJECT}/databases/(default)/documents`;
+  const host = process.env.FIRESTORE_EMULATOR_HOST;
+  const rootPath = `projects/${process.env.GCLOUD_PROJECT}/databases/(default)/documents`;
   // The SDKs have no query across all collections. `owner` is the emulator's admin token.
-  const response = await fetch(`http://${FIRESTORE_EMULATOR_HOST}/v1/${rootPath}:runQuery`, {
+  const response = await fetch(`http://${host}/v1/${rootPath}:runQuery`, {
     method: 'POST',
     headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
     body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),

@@ -3,11 +3,13 @@ import { getAuth } from 'firebase-admin/auth';
 import { deletePurchaseData } from '../billing/delete-purchase-data';
 import { deleteRoomPresence } from '../rooms/delete-room-presence';
 import { deleteCloudCopy } from '../sync/cloud-copy';
+import { deleteCardAccess } from '../sync/delete-card-access';
 import { createAccountCallable } from './account-callable';
 
 /** Reports are kept, so that deleting an account does not erase evidence of abuse. */
 async function deleteUserDocuments(userId: string) {
   await deleteCloudCopy(userId);
+  await deleteCardAccess(userId);
   // Before the presence: without an entitlement, the rules let no phone write it again.
   await deletePurchaseData(userId);
   await deleteRoomPresence(userId);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 function getUserReference(userId: string) {
   return getFirestore().collection('users').doc(userId);
@@ -25,6 +26,9 @@ export async function getOrCreateEpoch(userId: string): Promise<string> {
   return getFirestore().runTransaction(async (transaction) => {
     const storedEpoch: string | null | undefined = (await transaction.get(reference)).get('epoch');
     if (storedEpoch) return storedEpoch;
+    if (storedEpoch === null) {
+      throw new HttpsError('aborted', `the cloud copy of userId ${userId} is being deleted`);
+    }
     const epoch = randomUUID();
     transaction.set(reference, { epoch });
     return epoch;

@@ -1,4 +1,3 @@
-import { rebaseTypedText } from '../connections/merge-text';
 import { getTagKey } from '../connections/tags';
 import { isSameJson, TEXT_SEPARATORS, type MergeInput, type SyncValue } from './sync-value';
 
@@ -43,9 +42,25 @@ function toText(value: unknown): string {
   return typeof value === 'string' ? value : '';
 }
 
+/** Appends to `remote` what only `local` added. Text that one side removed may therefore remain. */
 function mergeText(base: string, local: string, remote: string, separator: string): string {
-  if (local.includes(remote)) return local;
-  return rebaseTypedText({ baseText: base, typedText: remote, storedText: local }, separator);
+  if (startsWithWords(local, remote)) return local;
+  if (startsWithWords(remote, local)) return remote;
+  const remoteLines = new Set(listAddedLines(base, remote).filter(Boolean));
+  const missingLines = listAddedLines(base, local).filter((line) => !remoteLines.has(line));
+  const missingText = missingLines.join('\n').trim();
+  return missingText ? remote + separator + missingText : remote;
+}
+
+/** "team" does not start with the word "tea". */
+function startsWithWords(text: string, prefix: string): boolean {
+  return prefix === '' || (text.startsWith(prefix) && /\s/.test(text.charAt(prefix.length)));
+}
+
+function listAddedLines(base: string, text: string): string[] {
+  if (startsWithWords(text, base)) return text.slice(base.length).split('\n');
+  const baseLines = new Set(base.split('\n'));
+  return text.split('\n').filter((line) => !baseLines.has(line));
 }
 
 /** Applies the local additions and removals to `remote`. */

@@ -58,6 +58,11 @@ describe('any record', () => {
   });
 });
 
+it('keeps the visit to a place that both phones received', () => {
+  const visit = { status: 'been', verifiedAt: MARCH };
+  expect(mergeEdits('places', visit, {}, { hasBase: false })).toMatchObject(visit);
+});
+
 describe('a connection', () => {
   const mergeConnection = (...args) => mergeEdits('connections', ...args);
 
@@ -68,6 +73,21 @@ describe('a connection', () => {
         { notes: 'Met at the expo. Has a dog.' },
       ).notes,
     ).toBe('Met at the expo. Has a dog.\n\nLikes tea.');
+  });
+
+  it('keeps a short note that also occurs inside the other text', () => {
+    expect(mergeConnection({ notes: 'tea' }, { notes: 'team lead' }).notes).toBe(
+      'team lead\n\ntea',
+    );
+  });
+
+  it('does not repeat the lines that two notes share without a base', () => {
+    const merged = mergeConnection(
+      { notes: 'Expo\nTea' },
+      { notes: 'Expo\nDog' },
+      { hasBase: false },
+    );
+    expect(merged.notes).toBe('Expo\nDog\n\nTea');
   });
 
   it('keeps an edited note that the other side cleared', () => {

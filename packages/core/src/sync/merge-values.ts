@@ -1,4 +1,5 @@
 import type { Connection } from '../connections/connection';
+import type { Place } from '../places/place';
 import { receivedProfileSchema, type Profile } from '../profile/profile';
 import type { CollectionName } from '../records/collections';
 import type { Reminder } from '../reminders/reminder';
@@ -17,6 +18,8 @@ export function mergeRecordValues(
       return mergeConnection(input as MergeInput<Connection>);
     case 'reminders':
       return mergeReminder(input as MergeInput<Reminder>);
+    case 'places':
+      return mergePlace(input as MergeInput<Place>);
     default:
       return mergeFields(input);
   }
@@ -77,8 +80,15 @@ function mergeConnectionCard({
   return { cardSnapshot: cards.local.version > cards.remote.version ? cards.local : cards.remote };
 }
 
-function getSchedule({ dueAt, state, snoozedUntil, seriesStartAt }: Reminder) {
-  return { dueAt, state, snoozedUntil, seriesStartAt };
+/** Two phones can receive one place independently. A visit on either keeps it in Been. */
+function mergePlace(input: MergeInput<Place>): Place {
+  const merged = mergeFields(input);
+  return merged.verifiedAt === undefined ? merged : { ...merged, status: 'been' };
+}
+
+function getSchedule(reminder: Reminder) {
+  const { dueAt, state, snoozedUntil, seriesStartAt, timeZoneOffsetMinutes } = reminder;
+  return { dueAt, state, snoozedUntil, seriesStartAt, timeZoneOffsetMinutes };
 }
 
 /** In ascending precedence. `fired` is automatic, so it ranks below whatever the user did. */

@@ -25,5 +25,9 @@ export async function deleteAllData(account: Account, session: Session): Promise
     await setDeletionUnfinished(account, false);
     throw error;
   }
-  await session.eraseAccount('everywhere');
+  // The request can take minutes, and another account that is open by then must keep its data.
+  const state = session.store.getState();
+  if (state.status === 'signedIn' && state.account.userId === account.userId) {
+    await session.eraseAccount('everywhere');
+  }
 }

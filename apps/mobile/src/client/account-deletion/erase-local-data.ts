@@ -1,4 +1,4 @@
-import { parseJson } from '@wellmet/core';
+import { CodedError, parseJson } from '@wellmet/core';
 import { z } from 'zod';
 import type { AccountContext } from '../account/account-context';
 import { clearNotifications } from '../reminders/clear-notifications';
@@ -14,7 +14,10 @@ const erasureSchema = z.object({ userId: z.string(), scope: z.enum(['everywhere'
 /** `everywhere`: the server has confirmed that it deleted the account. */
 export type ErasureScope = z.infer<typeof erasureSchema>['scope'];
 
-/** Deletes all that this phone holds of a closed account. `resumeErasure` continues after a crash. */
+/**
+ * Deletes all that this phone holds of a closed account. `resumeErasure` continues after a crash, or
+ * after a rejection, whose code is `erasureFailed`.
+ */
 export async function eraseLocalData(
   { userId, services, storage }: Pick<AccountContext, 'userId' | 'services' | 'storage'>,
   scope: ErasureScope,
@@ -25,13 +28,17 @@ export async function eraseLocalData(
     .writeEntries([[ERASURE_KEY, JSON.stringify({ userId, scope })]])
     .catch(() => undefined);
 
-  await storage.deleteAllEntries();
-  await services.fileStorage.deleteDirectory(getAccountPath(userId));
-  await services.shareSheet.deleteSharedFiles();
-  await clearNotifications(services);
-  await services.auth.signOut();
-  await deleteStoredSession(keyValueStorage);
-  await keyValueStorage.deleteKeys([ERASURE_KEY]);
+  try {
+    await storage.deleteAllEntries();
+    await services.fileStorage.deleteDirectory(getAccountPath(userId));
+    await services.shareSheet.deleteSharedFiles();
+    await clearNotifications(services);
+    await services.auth.signOut();
+    await deleteStoredSession(keyValueStorage);
+    await keyValueStorage.deleteKeys([ERASURE_KEY]);
+  } catch (cause) {
+    throw new CodedError('erasureFailed', `erasing the data of userId ${userId} failed`, { cause });
+  }
 }
 
 /** Call it before opening an account. Resolves with the scope of the erasure it finished, if any. */

@@ -49,6 +49,7 @@ async function applyCloudRecords(account: AccountContext, cloudRecords: readonly
     return remoteRecord ?? [];
   });
 
+  await updateSyncState(account, { isPhotoCheckPending: true });
   for (const [collectionName, group] of groupByCollection(remoteRecords)) {
     await applyRemoteRecords(account, collectionName, group);
   }

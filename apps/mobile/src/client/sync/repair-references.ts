@@ -1,10 +1,12 @@
 import { createRecoveredRecord } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
+import { deleteOrphanedDrafts, getTextDraft } from '../connections/text-drafts';
 
 /** Restores the rules that span two records, which a record-by-record merge can break. */
 export async function repairReferences(account: AccountContext): Promise<void> {
   await deleteOrphans(account, 'reminders');
   await deleteOrphans(account, 'meetups');
+  await recoverOrphanedDrafts(account);
   await updateBlockedFlags(account);
 }
 
@@ -19,6 +21,17 @@ async function deleteOrphans({ records }: AccountContext, collectionName: 'meetu
     orphans.filter(({ note }) => note).map((value) => createRecoveredRecord(collectionName, value)),
   );
   await records[collectionName].deleteMany(orphans.map(({ id }) => id));
+}
+
+/** A draft never syncs, so the phone that deleted its connection has not seen the text. */
+async function recoverOrphanedDrafts(account: AccountContext) {
+  const { connections, recoveredRecords } = account.records;
+  const copies = [...connections.store.getState().recordsById].flatMap(([id, { isDeleted }]) => {
+    const draft = isDeleted && getTextDraft(account, id, 'notes');
+    return draft ? createRecoveredRecord('connections', { id, notes: draft.text }) : [];
+  });
+  await recoveredRecords.saveMany(copies);
+  await deleteOrphanedDrafts(account);
 }
 
 /** One phone can block a person while another meets them. Uploading the flag ends card access. */

@@ -15,7 +15,7 @@ interface RestorableValue {
   value: SyncValue;
 }
 
-/** Undefined for a meetup or reminder whose connection is deleted, or an unknown format. */
+/** Undefined for a meetup or reminder whose connection is deleted, or for text without a record. */
 export function getRestorableValue(
   account: AccountContext,
   recovered: RecoveredRecord,

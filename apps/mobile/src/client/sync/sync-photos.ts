@@ -10,6 +10,7 @@ import { getThumbnailName } from '../profile/own-profile';
 import type { CloudPhoto } from '../services/cloud-records';
 import { getSyncCollection } from './sync-collections';
 import type { SyncRun } from './sync-run';
+import { getSyncState, updateSyncState } from './sync-state';
 
 const PHOTO_COLLECTION_NAMES = ['profiles', 'connections'] as const;
 const PARALLEL_DOWNLOAD_COUNT = 10;
@@ -59,6 +60,7 @@ export async function deleteUnusedPhotos(
 
 /** Derives its work from the records, so an interrupted download continues at the next sync. */
 export async function downloadMissingPhotos(run: SyncRun): Promise<void> {
+  if (!getSyncState(run.account).isPhotoCheckPending) return;
   const missingPhotos = listMissingPhotos(run);
   const totalCount = missingPhotos.length;
   try {
@@ -72,6 +74,7 @@ export async function downloadMissingPhotos(run: SyncRun): Promise<void> {
     const photoNames = missingPhotos.map(({ photoName }) => photoName);
     await deleteUnusedPhotos(run.account, photoNames);
   }
+  await updateSyncState(run.account, { isPhotoCheckPending: false });
 }
 
 function listMissingPhotos({ account, cache }: SyncRun): MissingPhoto[] {

@@ -16,6 +16,8 @@ const syncStateSchema = z.object({
   /** Sync was turned off, and the server still shares the user's card. */
   isCardWithdrawalPending: z.boolean().optional(),
   changeCursor: z.string().optional(),
+  /** Records have arrived whose photos may be missing. Otherwise no sync examines photo files. */
+  isPhotoCheckPending: z.boolean().optional(),
   /** The id of the last connection whose card was checked. */
   cardCursor: z.string().optional(),
   /** Cloud records that this version of the app cannot parse, and so must not overwrite. */

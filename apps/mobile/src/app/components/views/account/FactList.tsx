@@ -34,6 +34,6 @@ export function FactList({ facts }: { facts: readonly Fact[] }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xl, paddingHorizontal: spacing.lg },
   fact: { gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useEffect, useState, type ReactNode } from 'react';
+import { restoreCloudCopy } from '../../../../client/sync/restore-cloud-copy';
 import { SYNC_STATE } from '../../../../client/sync/sync-state';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useLocalValue } from '../../../hooks/use-records';
@@ -22,13 +23,14 @@ const OFFER = {
 
 /** Offers the account's cloud copy before Profile Setup, or over it if the answer comes late. */
 export function RestoreGate({ children }: { children: ReactNode }) {
-  const { services, syncEngine } = useAccount();
+  const account = useAccount();
+  const { services } = account;
   const { isEnabled, lastSyncedAt } = useLocalValue(SYNC_STATE);
   const lookup = useCloudCopyLookup();
   const [isDeclined, setIsDeclined] = useState(false);
   // Never reset, because unmounting Profile Setup would discard what the user has typed.
   const [isSetupShown, setIsSetupShown] = useState(false);
-  const restore = useAsyncAction(syncEngine.enableSync, {
+  const restore = useAsyncAction(() => restoreCloudCopy(account), {
     unreachable: 'Restoring needs a connection.',
   });
   const decline = () => setIsDeclined(true);

@@ -9,27 +9,25 @@ import { useSyncStatus } from './use-sync-status';
 export function RestoreProgress({ onSkip }: { onSkip(): void }) {
   const { syncEngine } = useAccount();
   const status = useSyncStatus();
+  const hasProblem = status.kind === 'problem';
 
-  if (status.kind !== 'problem') {
-    return (
-      <Screen>
+  const footer = (
+    <>
+      {hasProblem && <Button label="Try again" onPress={syncEngine.syncNow} />}
+      <Button label="Continue without waiting" variant="plain" onPress={onSkip} />
+    </>
+  );
+  return (
+    <Screen footer={footer}>
+      {hasProblem ? (
+        <EmptyState icon={CloudAlert} title={status.title} message={status.advice} />
+      ) : (
         <EmptyState
           isLoading
           title="Restoring…"
           message={status.details[0] ?? 'Keep Wellmet open'}
         />
-      </Screen>
-    );
-  }
-  const footer = (
-    <>
-      <Button label="Try again" onPress={syncEngine.syncNow} />
-      <Button label="Continue and finish later" variant="plain" onPress={onSkip} />
-    </>
-  );
-  return (
-    <Screen footer={footer}>
-      <EmptyState icon={CloudAlert} title={status.title} message={status.advice} />
+      )}
       <ReauthenticationCard />
     </Screen>
   );

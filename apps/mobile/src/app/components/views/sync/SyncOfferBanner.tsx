@@ -23,7 +23,7 @@ export function SyncOfferBanner() {
     <Banner
       icon={CloudUpload}
       title="Keep your notes safe"
-      message="They’re only on this phone. Without sync, losing it loses them."
+      message="Without sync, they’re gone if you lose this phone."
       action={{ label: 'Set up sync', onPress: openSyncScreen }}
       secondaryAction={{ label: 'Not now', onPress: dismiss.run }}
     />

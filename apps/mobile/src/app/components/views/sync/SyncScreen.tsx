@@ -14,9 +14,9 @@ import { ListRow } from '../../ui/elements/ListRow';
 import { Screen } from '../../ui/layout/Screen';
 import { FactList, type Fact } from '../account/FactList';
 import { ReauthenticationCard } from '../sign-in/ReauthenticationCard';
-import { SYNC_STATUS_ICONS } from './sync-status-icons';
 import { SyncNotices } from './SyncNotices';
 import { SyncStatusDetails } from './SyncStatusDetails';
+import { SyncStatusIcon } from './SyncStatusIcon';
 import { useCloudCopyLookup } from './use-cloud-copy-lookup';
 import { useSyncActions } from './use-sync-actions';
 import { useSyncStatus } from './use-sync-status';
@@ -30,12 +30,12 @@ const SYNC_FACTS: Fact[] = [
   {
     icon: Server,
     title: 'Where it goes',
-    text: 'To your own private area on Wellmet’s servers, which run on Google Cloud.',
+    text: 'Your account on Wellmet’s servers, at Google Cloud.',
   },
   {
     icon: Eye,
     title: 'Who can read it',
-    text: 'You. Your connections can read your card, so it stays current, and nothing else. The copy isn’t end-to-end encrypted, so the people who run the servers could access it.',
+    text: 'You. Your connections see only your latest card. The copy isn’t end-to-end encrypted, so the servers’ operators could read it.',
   },
 ];
 
@@ -84,7 +84,11 @@ function SyncStatusPanel() {
   const isOnline = useIsOnline();
   return (
     <>
-      <ListRow icon={SYNC_STATUS_ICONS[status.kind]} title={status.title} subtitle={status.advice}>
+      <ListRow
+        leading={<SyncStatusIcon status={status} />}
+        title={status.title}
+        subtitle={status.advice}
+      >
         <SyncStatusDetails status={status} />
       </ListRow>
       <Button

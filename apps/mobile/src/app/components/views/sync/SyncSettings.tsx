@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../ui/elements/ListRow';
 import { Section } from '../../ui/layout/Section';
-import { SYNC_STATUS_ICONS } from './sync-status-icons';
 import { SyncStatusDetails } from './SyncStatusDetails';
+import { SyncStatusIcon } from './SyncStatusIcon';
 import { useSyncStatus } from './use-sync-status';
 
 export function SyncSettings() {
@@ -11,7 +11,7 @@ export function SyncSettings() {
   return (
     <Section title="Backup">
       <ListRow
-        icon={SYNC_STATUS_ICONS[status.kind]}
+        leading={<SyncStatusIcon status={status} />}
         title="Cloud sync"
         subtitle={status.title}
         hasChevron

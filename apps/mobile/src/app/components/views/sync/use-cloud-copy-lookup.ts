@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { SYNC_STATE } from '../../../../client/sync/sync-state';
+import { SYNC_STATE, type SyncState } from '../../../../client/sync/sync-state';
 import { useIsOnline } from '../../../hooks/use-is-online';
 import { useLocalValue } from '../../../hooks/use-records';
 import { useAccount } from '../../../providers/contexts';
@@ -13,19 +13,20 @@ export function useCloudCopyLookup(): CloudCopyLookup {
   const syncState = useLocalValue(SYNC_STATE);
   const hasOwnSession = useStore(syncEngine.store, (activity) => activity.hasOwnSession);
   const isOnline = useIsOnline();
-  const [lookup, setLookup] = useState<CloudCopyLookup>(isOnline ? 'pending' : 'failed');
+  const [result, setResult] = useState<{ lookup: CloudCopyLookup; syncState: SyncState }>();
 
   useEffect(() => {
     if (!isOnline || !hasOwnSession || syncState.isEnabled) return;
     let isCurrent = true;
     services.cloudRecords.fetchEpoch(userId).then(
-      (epoch) => isCurrent && setLookup(epoch ? 'found' : 'absent'),
-      () => isCurrent && setLookup('failed'),
+      (epoch) => isCurrent && setResult({ lookup: epoch ? 'found' : 'absent', syncState }),
+      () => isCurrent && setResult({ lookup: 'failed', syncState }),
     );
     return () => {
       isCurrent = false;
     };
   }, [services, userId, isOnline, hasOwnSession, syncState]);
 
-  return lookup;
+  if (result?.syncState === syncState) return result.lookup;
+  return isOnline ? 'pending' : 'failed';
 }
