@@ -118,6 +118,15 @@ describe('An invite link', () => {
     expect(await ada.readRecords('meetups')).toEqual([]);
   });
 
+  it('is not covered by a sheet of the screen beneath', async () => {
+    const world = createAppWorld();
+    const ada = await world.launchApp('Ada Okafor');
+    await ada.press('Profile');
+    await ada.press('Share');
+    await world.runAction(() => ada.fakes.linking.receiveUrl(INVITE_LINK));
+    expect(ada.screen.queryByTestId('overlay-panel', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('is reported when it is damaged', async () => {
     const world = createAppWorld();
     const ada = await world.launchApp('Ada Okafor');

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -17,7 +18,11 @@ interface OverlayProps {
 /** A scrim over the whole window, shown while mounted. */
 export function Overlay({ alignment, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
   useEffect(() => Keyboard.dismiss(), []);
+
+  // A link or a notification can open a screen above the one that owns this overlay.
+  if (!isScreenFocused) return null;
 
   const content = (
     <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
