@@ -107,7 +107,7 @@ describe('the limit of 64 pending notifications', () => {
     ]);
   });
 
-  it('leaves room for the nudges', async () => {
+  it('reserves slots for the nudges', async () => {
     const { notifications } = await startReminderPhone(
       { reminders: buildHourlyReminders(100) },
       { areNudgesEnabled: true },
@@ -247,6 +247,13 @@ describe('clearNotifications', () => {
 
 describe('workflows', () => {
   const FIELDS = { dueAt: REMINDER.dueAt, repeat: 'none', note: '' };
+
+  it('sets lastInteractionAt on completion', async () => {
+    const { clock, phone } = await startWithReminder();
+    await clock.advance(HOUR_MS);
+    await completeReminder(phone.account, getReminder(phone));
+    expect(phone.account.records.connections.get(INES.id).lastInteractionAt).toBe(REMINDER.dueAt);
+  });
 
   it('advances a series once when the same occurrence is completed twice', async () => {
     const { phone } = await startWithReminder(WEEKLY);

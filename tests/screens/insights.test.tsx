@@ -61,7 +61,7 @@ it('steps to the previous day with activity', async () => {
   expect(ada.screen.getByText('Tue, Nov 3')).toBeOnTheScreen();
 });
 
-it('leaves a blocked person out of Follow up', async () => {
+it('excludes a blocked person from Follow up', async () => {
   const ada = await openInsights(true, [{ ...INES, blocked: true }, JONAS]);
   expect(ada.screen.getByText(/all caught up/)).toBeOnTheScreen();
 });

@@ -78,5 +78,6 @@ it('starts a new series when dueAt is edited', () => {
   expect(applyEvents(WEEKLY, COMPLETE, SNOOZE, createEdit(fields))).toEqual({
     ...WEEKLY,
     ...fields,
+    timeZoneOffsetMinutes: new Date(fields.dueAt).getTimezoneOffset(),
   });
 });

@@ -1,6 +1,6 @@
 import { toIsoDateTime } from '../common';
 import type { Reminder } from './reminder';
-import { getNextDueAt } from './reminder-dates';
+import { getLocalDueMs, getNextDueAt } from './reminder-dates';
 
 /** What the user sets in the editor. */
 export type ReminderFields = Pick<Reminder, 'dueAt' | 'repeat' | 'note'>;
@@ -48,22 +48,42 @@ export function applyReminderEvent(reminder: Reminder, event: ReminderEvent): Re
   }
 }
 
+export function createReminder(id: string, connectionId: string, fields: ReminderFields): Reminder {
+  return startSeries({ ...fields, id, connectionId, state: 'scheduled' });
+}
+
+/**
+ * Keeps the local time of `dueAt` after a change of time zone. It never moves `dueAt` across
+ * `nowMs`, which would drop or repeat a notification.
+ */
+export function localizeReminder(reminder: Reminder, nowMs: number): Reminder {
+  if (reminder.state !== 'scheduled' || reminder.timeZoneOffsetMinutes === undefined)
+    return reminder;
+  const dueMs = Date.parse(reminder.dueAt);
+  const localDueMs = getLocalDueMs(reminder);
+  if (localDueMs === dueMs || Math.min(dueMs, localDueMs) <= nowMs) return reminder;
+  return scheduleOccurrence(reminder, toIsoDateTime(localDueMs));
+}
+
 function applyCompletion(reminder: Reminder, nowMs: number): Reminder {
   const nextDueAt = getNextDueAt(reminder, new Date(nowMs));
   if (nextDueAt === undefined) return { ...reminder, state: 'done', snoozedUntil: undefined };
-  return {
-    ...reminder,
-    state: 'scheduled',
-    dueAt: nextDueAt,
-    seriesStartAt: reminder.seriesStartAt ?? reminder.dueAt,
-    snoozedUntil: undefined,
-  };
+  return scheduleOccurrence(reminder, nextDueAt);
 }
 
-/** A new `dueAt` or `repeat` starts a new series. */
 function applyEdit(reminder: Reminder, fields: ReminderFields): Reminder {
   const edited = { ...reminder, ...fields };
   if (Date.parse(fields.dueAt) !== Date.parse(reminder.dueAt))
-    return { ...edited, state: 'scheduled', seriesStartAt: undefined, snoozedUntil: undefined };
-  return fields.repeat === reminder.repeat ? edited : { ...edited, seriesStartAt: undefined };
+    return startSeries({ ...edited, state: 'scheduled', snoozedUntil: undefined });
+  return fields.repeat === reminder.repeat ? edited : startSeries(edited);
+}
+
+function scheduleOccurrence(reminder: Reminder, dueAt: string): Reminder {
+  const seriesStartAt = reminder.seriesStartAt ?? reminder.dueAt;
+  return { ...reminder, state: 'scheduled', dueAt, seriesStartAt, snoozedUntil: undefined };
+}
+
+function startSeries(reminder: Reminder): Reminder {
+  const timeZoneOffsetMinutes = new Date(reminder.dueAt).getTimezoneOffset();
+  return { ...reminder, seriesStartAt: undefined, timeZoneOffsetMinutes };
 }

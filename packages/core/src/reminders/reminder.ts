@@ -9,6 +9,8 @@ export const reminderSchema = z.looseObject({
   note: z.string(),
   state: z.enum(['scheduled', 'fired', 'done', 'snoozed']),
   seriesStartAt: dateTimeSchema.optional(),
+  /** `getTimezoneOffset()` of the first due date, in the time zone where the user set it. */
+  timeZoneOffsetMinutes: z.number().optional(),
   snoozedUntil: dateTimeSchema.optional(),
 });
 export type Reminder = z.infer<typeof reminderSchema>;

@@ -10,7 +10,7 @@ import { getOpenReminders, getUnblockedConnections } from './get-open-reminders'
 type NotificationTarget =
   | { type: 'reminders' }
   | { type: 'insights' }
-  /** `dueReminder` is absent once the notified occurrence has been dealt with. */
+  /** `dueReminder` is absent once the notified occurrence is done, snoozed or rescheduled. */
   | { type: 'connection'; connectionId: string; dueReminder?: Reminder };
 
 /** What a tap on `notification` opens. Nothing for another account, or a deleted or blocked person. */

@@ -4,7 +4,7 @@ import { defineLocalValue } from '../storage/local-values';
 
 export const ARE_NUDGES_ENABLED = defineLocalValue('areNudgesEnabled', z.boolean(), true);
 
-/** A muted person is left out of Follow up and of nudges. Their reminders still fire. */
+/** A muted person is excluded from Follow up and from nudges. Their reminders still fire. */
 export function setFollowUpMuted(
   account: AccountContext,
   connectionId: string,

@@ -2,6 +2,7 @@ import {
   applyReminderEvent,
   findNotifiedReminders,
   listOpenReminders,
+  localizeReminder,
   planNotifications,
   planNudges,
   type LocalNotification,
@@ -21,6 +22,7 @@ interface ReconcileOptions {
 
 /**
  * Makes the system's notifications match the stored records, and marks due reminders as fired.
+ * A reminder that moves to a new time zone is scheduled by the run that its write triggers.
  * Resolves with the scheduled nudges, and rejects if the system refused a change.
  */
 export async function reconcileNotifications(
@@ -45,7 +47,7 @@ export async function reconcileNotifications(
   await Promise.allSettled([
     records.reminders.updateMany(
       openReminders.map(({ reminder }) => reminder.id),
-      (reminder) => applyReminderEvent(reminder, { type: 'fire', nowMs }),
+      (reminder) => applyReminderEvent(localizeReminder(reminder, nowMs), { type: 'fire', nowMs }),
     ),
     saveNudgeTimes(
       account,

@@ -1,4 +1,4 @@
-import { applyReminderEvent, CodedError, type ReminderFields } from '@wellmet/core';
+import { applyReminderEvent, CodedError, createReminder, type ReminderFields } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
 interface ReminderTarget {
@@ -26,7 +26,7 @@ export async function saveReminders(
       const savedReminder = records.reminders.get(reminderId);
       return savedReminder
         ? applyReminderEvent(savedReminder, { type: 'edit', fields })
-        : { ...fields, id: reminderId, connectionId, state: 'scheduled' };
+        : createReminder(reminderId, connectionId, fields);
     }),
   );
 }

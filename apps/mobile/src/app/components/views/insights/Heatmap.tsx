@@ -71,7 +71,7 @@ function MonthLabels({ weeks, nowMs }: Pick<HeatmapProps, 'weeks' | 'nowMs'>) {
       {weeks.map((days, weekIndex) => {
         const firstDay = days.find(({ startMs }) => new Date(startMs).getDate() === 1);
         if (!firstDay || firstDay.startMs > nowMs) return null;
-        const hasRoom = weekIndex + LABEL_WEEK_COUNT <= weeks.length;
+        const isWithinGrid = weekIndex + LABEL_WEEK_COUNT <= weeks.length;
         return (
           <AppText
             key={weekIndex}
@@ -80,7 +80,7 @@ function MonthLabels({ weeks, nowMs }: Pick<HeatmapProps, 'weeks' | 'nowMs'>) {
             allowFontScaling={false}
             style={[
               styles.month,
-              hasRoom ? { left: `${(100 * weekIndex) / weeks.length}%` } : { right: 0 },
+              isWithinGrid ? { left: `${(100 * weekIndex) / weeks.length}%` } : { right: 0 },
             ]}
           >
             {format(firstDay.startMs, 'MMM')}

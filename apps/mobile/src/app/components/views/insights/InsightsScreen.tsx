@@ -37,15 +37,15 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
     [connections, meetups, nowMs],
   );
 
-  const unmute = useAsyncAction(async ({ id }: Connection) => {
+  const unmuteConnection = useAsyncAction(async ({ id }: Connection) => {
     await setFollowUpMuted(account, id, false);
     if (mutedFollowUps.length <= 1) setIsShowingMuted(false);
   });
-  const mute = useAsyncAction(async (connection: Connection) => {
+  const muteConnection = useAsyncAction(async (connection: Connection) => {
     await setFollowUpMuted(account, connection.id, true);
     showToast({
       message: `Muted ${connection.cardSnapshot.displayName}.`,
-      action: { label: 'Undo', onPress: () => unmute.run(connection) },
+      action: { label: 'Undo', onPress: () => unmuteConnection.run(connection) },
     });
   });
 
@@ -79,7 +79,9 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
             onOpen={() => navigation.navigate('ConnectionDetail', { connectionId: connection.id })}
             onLogMeetup={() => setMeetupConnectionId(connection.id)}
             onRemind={() => openReminderEditor(connection)}
-            onToggleMute={() => (connection.isFollowUpMuted ? unmute : mute).run(connection)}
+            onToggleMute={() =>
+              (connection.isFollowUpMuted ? unmuteConnection : muteConnection).run(connection)
+            }
           />
         )}
       />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   createReminderFormSchema,
   formatCount,
+  getSeriesStartMs,
   toReminderFormValues,
   type ReminderFields,
 } from '@wellmet/core';
@@ -54,8 +55,8 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
 
   // A monthly series from the 31st stays on the 31st, even while it is due on 28 February.
   const isNewSeries = dueTime.fieldState.isDirty || repeat.fieldState.isDirty;
-  const savedStartAt = isNewSeries ? undefined : editedReminder?.seriesStartAt;
-  const seriesStartMs = savedStartAt ? Date.parse(savedStartAt) : dueTime.field.value;
+  const seriesStartMs =
+    editedReminder && !isNewSeries ? getSeriesStartMs(editedReminder) : dueTime.field.value;
 
   function describeResult({ dueAt }: ReminderFields): string {
     if (reminderId) return 'Reminder updated.';
@@ -64,7 +65,7 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
     return `${subject} set for ${formatReminderTime(Date.parse(dueAt), clock.getNowMs())}.`;
   }
 
-  const save = useAsyncAction(
+  const saveForm = useAsyncAction(
     async (fields: ReminderFields) => {
       await saveReminders(account, targets, fields);
       disableDiscardGuard();
@@ -87,7 +88,11 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
       title={reminderId ? 'Edit reminder' : 'New reminder'}
       themeId={connections.length === 1 ? connections[0]?.cardSnapshot.themeId : undefined}
       footer={
-        <Button label="Save reminder" isLoading={save.isRunning} onPress={handleSubmit(save.run)} />
+        <Button
+          label="Save reminder"
+          isLoading={saveForm.isRunning}
+          onPress={handleSubmit(saveForm.run)}
+        />
       }
     >
       <ReminderPeople connections={connections} />

@@ -23,7 +23,7 @@ export function SnoozeSheet({ reminderId, onClose }: { reminderId: string; onClo
   const showToast = useToast();
   const nowMs = useNowMs();
 
-  const snooze = useAsyncAction(async (preset: ReminderPreset) => {
+  const applySnooze = useAsyncAction(async (preset: ReminderPreset) => {
     const untilMs = getReminderPresetMs(preset, nowMs);
     await snoozeReminder(account, reminderId, untilMs);
     showToast({ message: `Snoozed until ${formatReminderTime(untilMs, nowMs)}.` });
@@ -39,7 +39,7 @@ export function SnoozeSheet({ reminderId, onClose }: { reminderId: string; onClo
             icon={icon}
             title={title}
             subtitle={formatWeekdayAndTime(getReminderPresetMs(preset, nowMs))}
-            onPress={() => snooze.run(preset)}
+            onPress={() => applySnooze.run(preset)}
           />
         ))}
       </RowGroup>

@@ -13,7 +13,9 @@ import { formatReminderTime } from './format-reminder-time';
 export function useCompleteReminder(): (reminder: Reminder) => Promise<void> {
   const account = useAccount();
   const showToast = useToast();
-  const undo = useAsyncAction((completion: Completion) => undoCompletion(account, completion));
+  const undoAction = useAsyncAction((completion: Completion) =>
+    undoCompletion(account, completion),
+  );
 
   return useAsyncAction(async (reminder: Reminder) => {
     const completion = await completeReminder(account, reminder);
@@ -24,7 +26,7 @@ export function useCompleteReminder(): (reminder: Reminder) => Promise<void> {
         updated?.state === 'scheduled'
           ? `Done. The next one is ${formatReminderTime(Date.parse(updated.dueAt), nowMs)}.`
           : 'Reminder done.',
-      action: { label: 'Undo', onPress: () => undo.run(completion) },
+      action: { label: 'Undo', onPress: () => undoAction.run(completion) },
     });
   }).run;
 }
