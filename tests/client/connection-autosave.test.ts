@@ -1,8 +1,10 @@
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { deleteConnections } from '@wellmet/mobile/src/client/connections/delete-connections';
 import { createTextAutosave } from '@wellmet/mobile/src/client/connections/text-autosave';
+import { getTextDraft, setTextDraft } from '@wellmet/mobile/src/client/connections/text-drafts';
 import { describe, expect, it, vi } from 'vitest';
 import { createClientWorld } from '../support/client-world';
+import { createSyncWorld, syncPhones } from '../support/sync-world';
 
 const OVER_LIMIT_TEXT = 'x'.repeat(5_001);
 
@@ -174,4 +176,13 @@ describe('when the record changes while the field is open', () => {
     await Promise.all([changeRecord({ tags: ['Press'] }), autosave.flush()]);
     expect(getRecord()).toMatchObject({ notes: 'Tea', tags: ['Press'] });
   });
+});
+
+it('deletes the draft of a connection that another phone deleted', async () => {
+  const records = { connections: [buildConnection('Ben')] };
+  const { first, second } = await createSyncWorld().startSyncedPhones({ records });
+  await setTextDraft(first.account, 'ben', 'notes', { baseText: '', text: OVER_LIMIT_TEXT });
+  await deleteConnections(second.account, ['ben']);
+  await syncPhones(second, first);
+  expect(getTextDraft(first.account, 'ben', 'notes')).toBeUndefined();
 });

@@ -2,6 +2,7 @@ import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { mergeConnections } from '@wellmet/mobile/src/client/connections/merge-connections';
 import { findMergePairs } from '@wellmet/mobile/src/client/connections/merge-offers';
 import { setTextDraft } from '@wellmet/mobile/src/client/connections/text-drafts';
+import { addToDeviceContacts } from '@wellmet/mobile/src/client/contact-files/add-to-device-contacts';
 import { describe, expect, it } from 'vitest';
 import { createClientWorld } from '../support/client-world';
 
@@ -65,14 +66,27 @@ describe('findMergePairs', () => {
     return pairs;
   }
 
-  it('matches by email from the exchanged side', async () => {
+  it('matches by email from the target', async () => {
     expect(await listPairs(target, source)).toEqual([pair]);
   });
 
-  it('matches by phone from the hand-added side', async () => {
+  it('matches by phone from the source', async () => {
     const withPhone = replaceCard(source, { emails: [], phones: ['+46701234567'] });
     expect(await listPairs(withPhone, target)).toEqual([pair]);
   });
+
+  it.each([
+    [1, 'manual'],
+    [0, 'import'],
+  ])(
+    'finds %i pairs by phone under another name for creationSource %s',
+    async (expectedCount, creationSource) => {
+      const card = { displayName: 'Benny robots', emails: [], phones: ['070 123 45 67'] };
+      expect(
+        await listPairs(target, { ...replaceCard(source, card), creationSource }),
+      ).toHaveLength(expectedCount);
+    },
+  );
 
   it('does not match by name alone', async () => {
     expect(await listPairs(target, replaceCard(source, { emails: [] }))).toEqual([]);
@@ -116,6 +130,28 @@ it.each([
   ['places', 'sharedByConnectionId', 'cafe'],
 ])('points %s.%s at the target', async (collectionName, field, id) => {
   expect((await runMerge())[collectionName].get(id)[field]).toBe(target.id);
+});
+
+describe('with a source that was imported without a date', () => {
+  const undatedSource = { ...source, creationSource: 'import', createdAt: source.metAt };
+
+  it('keeps the exchange as the first meeting', async () => {
+    const { connections } = await runMerge([target, undatedSource]);
+    expect(connections.get(target.id)).toMatchObject({ metAt: target.metAt, eventId: 'expo' });
+  });
+
+  it('logs no meetup', async () => {
+    const { meetups } = await runMerge([target, undatedSource]);
+    expect(meetups.getAll()).toMatchObject([{ id: 'coffee' }]);
+  });
+});
+
+it('gives the target the device contact of the source', async () => {
+  const renamedSource = replaceCard(source, { displayName: 'Benny robots' });
+  const { account } = await startPhone([target, renamedSource]);
+  await addToDeviceContacts(account, renamedSource);
+  await mergeConnections(account, pair);
+  expect(await addToDeviceContacts(account, target)).toBe('updated');
 });
 
 it('copies to the notes the details that the target card lacks', async () => {

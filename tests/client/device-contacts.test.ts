@@ -103,7 +103,7 @@ it('keeps the photo that a contact already has', async () => {
   expect(contactsById.get('typed').photoUri).toBe('file:///own.jpg');
 });
 
-it('leaves a colleague with the same number alone', async () => {
+it('does not match a colleague with the same number', async () => {
   const { contactsById, addConnection } = await startPhone();
   contactsById.set('typed', { ...typedContact, givenName: 'Ana' });
   expect(await addConnection(ivo)).toBe('created');

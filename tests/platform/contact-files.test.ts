@@ -1,7 +1,5 @@
-import { createDeviceContacts } from '@wellmet/mobile/src/platform/device-contacts';
 import { createFilePicker } from '@wellmet/mobile/src/platform/file-picker';
 import { createShareSheet } from '@wellmet/mobile/src/platform/share-sheet';
-import { Contact } from 'expo-contacts';
 import { getDocumentAsync } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
@@ -9,10 +7,6 @@ const mockFiles = new Map<string, Uint8Array>();
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-contacts', () => ({
-  ContactField: {},
-  Contact: { create: jest.fn(async () => ({ id: '7' })), getAllDetails: jest.fn() },
-}));
 jest.mock('expo-file-system', () => {
   class Entry {
     uri: string;
@@ -88,35 +82,5 @@ describe('ShareSheet', () => {
     await shareSheet.deleteSharedFiles();
     await shareSheet.deleteSharedFiles();
     expect(mockFiles.size).toBe(0);
-  });
-});
-
-describe('DeviceContacts', () => {
-  it('creates a contact with expo-contacts’ field names', async () => {
-    await createDeviceContacts().createContact({
-      givenName: 'Ivo',
-      familyName: 'Tarn',
-      photoUri: 'file:///ivo.jpg',
-      phones: ['555 0100'],
-      emails: ['ivo@example.com'],
-      links: [{ label: 'Blog', url: 'https://example.com' }],
-    });
-    expect(Contact.create).toHaveBeenCalledWith({
-      givenName: 'Ivo',
-      familyName: 'Tarn',
-      image: 'file:///ivo.jpg',
-      phones: [{ number: '555 0100' }],
-      emails: [{ address: 'ivo@example.com' }],
-      urlAddresses: [{ label: 'Blog', url: 'https://example.com' }],
-    });
-  });
-
-  it('lists a contact whose native fields are null', async () => {
-    jest
-      .mocked(Contact.getAllDetails)
-      .mockResolvedValue([{ id: '7', fullName: null, phones: [{ number: null }], emails: null }]);
-    expect(await createDeviceContacts().listContacts()).toEqual([
-      { id: '7', displayName: '', phones: [], emails: [], links: [] },
-    ]);
   });
 });

@@ -31,6 +31,18 @@ it('shows an over-limit note and its message again after Back', async () => {
   expect(ada.screen.getByText(/Use 5,000 characters or fewer/)).toBeOnTheScreen();
 });
 
+it.each([
+  ['2026-05-01T10:00:00.000Z', 'First met'],
+  ['2027-01-04T10:00:00.000Z', 'Imported'],
+])('labels the metAt %s of an imported person as %s', async (metAt, expectedLabel) => {
+  const ada = await openDetail({
+    creationSource: 'import',
+    createdAt: '2027-01-04T10:00:00.000Z',
+    metAt,
+  });
+  expect(ada.screen.getByText(expectedLabel)).toBeOnTheScreen();
+});
+
 describe('when Back cannot save a note', () => {
   async function pressBackOnFullDisk() {
     const ada = await openDetail();

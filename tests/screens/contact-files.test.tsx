@@ -138,7 +138,7 @@ describe('Export', () => {
     expect(getExportedNames(ada)).toEqual(['Ivo Tarn']);
   });
 
-  it('leaves out blocked people', async () => {
+  it('excludes blocked people', async () => {
     const ada = await openSettingsRow('Export', [greta, buildConnection('Ivo', { blocked: true })]);
     await ada.press('Export 1 person');
     expect(getExportedNames(ada)).toEqual(['Greta Larsen']);

@@ -1,5 +1,6 @@
 import type { AddressBookDetails } from '@wellmet/core';
 import { Contact, ContactField, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
+import { File } from 'expo-file-system';
 import type { DeviceContacts } from '../client/services/device-contacts';
 import { toPermissionStatus } from './expo-permission';
 
@@ -55,7 +56,12 @@ export function createDeviceContacts(): DeviceContacts {
       for (const email of emails) await contact.addEmail(email);
       for (const urlAddress of urlAddresses) await contact.addUrlAddress(urlAddress);
     },
-    hasPhoto: async (id) => Boolean(await new Contact(id).getThumbnail()),
+    async hasPhoto(id) {
+      const uri = await new Contact(id).getThumbnail();
+      // iOS copies the thumbnail into the app's cache; Android returns a content URI.
+      if (uri?.startsWith('file:')) new File(uri).delete();
+      return Boolean(uri);
+    },
     async setPhoto(id, photoUri) {
       await new Contact(id).setImage(photoUri);
     },

@@ -34,6 +34,11 @@ export function getConnectionId(peerUserId: string): string {
   return createUuidV5(peerUserId, CONNECTION_ID_NAMESPACE);
 }
 
+/** False for a person imported without a date, whose `metAt` is the time of the import. */
+export function hasMeetingDate({ creationSource, metAt, createdAt }: Connection): boolean {
+  return creationSource !== 'import' || metAt !== createdAt;
+}
+
 /** "Robotics engineer · Northwind Labs" */
 export function formatCardRole(card: Pick<CardFields, 'headline' | 'company'>): string {
   return [card.headline, card.company].filter(Boolean).join(' · ');

@@ -3,7 +3,7 @@ import { HOUR_MS, toIsoDateTime } from '../common';
 import type { Connection } from './connection';
 import type { Meetup } from './meetup';
 
-/** An evening often ends after midnight, so a day's people stay on offer for this long after it. */
+/** An evening often ends after midnight, so a day's entries are listed for this long after it. */
 const AFTER_MIDNIGHT_GRACE_MS = 4 * HOUR_MS;
 
 export interface EveningNoteEntry {

@@ -1,12 +1,12 @@
 import { countCharacters } from '../common';
 import { formatSocialText } from '../contacts/social-text';
 import type { Profile } from '../profile/profile';
-import { MAX_NOTES_LENGTH, type Connection } from './connection';
+import { hasMeetingDate, MAX_NOTES_LENGTH, type Connection } from './connection';
 import type { Meetup } from './meetup';
 import { appendMissingText } from './merge-text';
 import { addTags } from './tags';
 
-export interface ConnectionMergePlan {
+interface ConnectionMergePlan {
   /** Appended to the target's notes. Empty when it would exceed MAX_NOTES_LENGTH. */
   addedNotes: string;
   /** The later of the two first meetings. */
@@ -41,7 +41,9 @@ function formatMissingDetails(targetCard: Profile, sourceCard: Profile): string 
 }
 
 function sortByMetAt(target: Connection, source: Connection): [Connection, Connection] {
-  return source.metAt < target.metAt ? [source, target] : [target, source];
+  return hasMeetingDate(source) && source.metAt < target.metAt
+    ? [source, target]
+    : [target, source];
 }
 
 function joinParagraphs(paragraphs: string[]): string {

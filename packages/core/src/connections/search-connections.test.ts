@@ -26,7 +26,7 @@ describe('searchConnections', () => {
     expect(searchConnections([buildConnection('Ben'), zoe], query)).toEqual([zoe]);
   });
 
-  it.each(['robotics, Lisbon', 'LISBON robotics', ' "robot"  lisb '])(
+  it.each(['robotics, Lisbon', 'LISBON robotics', 'Robotics. Lisbon.', ' "robot"  lisb '])(
     'ignores case, word order and separators in %j',
     (query) => expect(searchConnections([zoe], query)).toEqual([zoe]),
   );

@@ -10,7 +10,7 @@ export interface ExcerptSegment {
   isMatch: boolean;
 }
 
-export interface SearchExcerpt {
+interface SearchExcerpt {
   /** `role` is the headline and company. */
   field: 'role' | 'tags' | 'metPlace' | 'notes';
   segments: ExcerptSegment[];

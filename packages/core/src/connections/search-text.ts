@@ -25,9 +25,9 @@ export function foldSearchText(text: string): string {
     .replace(FOLDED_CHARACTER_PATTERN, (character) => REPLACEMENTS[character] ?? '');
 }
 
-/** "Robotics, Lisbon" becomes ["robotics", "lisbon"]. */
+/** "Robotics, Lisbon." becomes ["robotics", "lisbon"]. Phone keyboards turn two spaces into ". ". */
 export function parseSearchTerms(query: string): string[] {
   return foldSearchText(query)
-    .split(/[\s,;"“”、،]+/)
+    .split(/\.*(?:[\s,;"“”、،]+|$)/)
     .filter(Boolean);
 }

@@ -1,7 +1,7 @@
 import type { CardFields, Link } from '../profile/profile';
 import { getSocialNetwork, getSocialUrl } from '../profile/social-networks';
 import type { Contact, PartialContact } from './contact';
-import { hasCommonIdentifier, hasIdentifier, isSameName } from './contact-matcher';
+import { hasCommonIdentifier, hasIdentifier, hasCompatibleName } from './contact-matcher';
 import { findMissingDetails } from './merge-contact';
 
 /** The ways to reach a person, as the phone's address book stores them. */
@@ -20,7 +20,7 @@ export function getAddressBookDetails(card: CardFields): AddressBookDetails {
   };
 }
 
-/** Finds the person by a common email, phone or profile URL; a card with none, by its name. */
+/** Requires compatible names and a common identifier, or equal names when neither side has one. */
 export function findAddressBookEntry<Entry extends PartialContact>(
   entries: readonly Entry[],
   card: CardFields,
@@ -28,7 +28,9 @@ export function findAddressBookEntry<Entry extends PartialContact>(
   if (!hasIdentifier(card)) {
     return entries.find((entry) => entry.displayName === card.displayName && !hasIdentifier(entry));
   }
-  return entries.find((entry) => isSameName(card, entry) && hasCommonIdentifier(card, entry));
+  return entries.find(
+    (entry) => hasCompatibleName(card, entry) && hasCommonIdentifier(card, entry),
+  );
 }
 
 export function getMissingAddressBookDetails(

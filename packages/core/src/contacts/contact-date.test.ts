@@ -20,6 +20,12 @@ describe('parseContactDate', () => {
     '25.3.2024',
     '3/25/24',
     '2024年3月25日',
+    'Montag, 25. März 2024',
+    '25. Mrz 24',
+    'lundi 25 mars 2024',
+    '25 de marzo de 2024',
+    'segunda-feira, 25 de março de 2024',
+    '25 mrt. 2024',
   ])('reads %s as local noon on that day', (text) => {
     expect(parseContactDate(text)).toEqual(getLocalDate(2024, 3, 25, 12));
   });
@@ -44,6 +50,10 @@ describe('parseContactDate', () => {
     expect(parseContactDate(text)).toEqual({ status: 'ambiguous' });
   });
 
+  it('does not read the Spanish weekday "mar" as March', () => {
+    expect(parseContactDate('mar, 2 abr 2024')).toEqual(getLocalDate(2024, 4, 2, 12));
+  });
+
   it('reads a date whose day equals its month', () => {
     expect(parseContactDate('04/04/2024')).toEqual(getLocalDate(2024, 4, 4, 12));
   });
@@ -52,12 +62,19 @@ describe('parseContactDate', () => {
     expect(parseContactDate('03/04/2024', 'dayFirst')).toEqual(getLocalDate(2024, 4, 3, 12));
   });
 
-  it.each(['2023-02-29', '31/31/2024', '0/0/00', 'March 2024', 'last week', '1 Foo 2024', '45376'])(
-    'rejects %s',
-    (text) => {
-      expect(parseContactDate(text)).toEqual({ status: 'invalid' });
-    },
-  );
+  it.each([
+    '2023-02-29',
+    '31/31/2024',
+    '0/0/00',
+    'March 2024',
+    'last week',
+    '1 Foo 2024',
+    '1 jui 2024',
+    'before 25 Mar 2024',
+    '45376',
+  ])('rejects %s', (text) => {
+    expect(parseContactDate(text)).toEqual({ status: 'invalid' });
+  });
 });
 
 describe('findDateOrder', () => {

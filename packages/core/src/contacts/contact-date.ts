@@ -1,16 +1,14 @@
 import { parseISO } from 'date-fns/parseISO';
+import { foldSearchText } from '../connections/search-text';
+import { findMonthNumber, IGNORED_DATE_WORDS, isWeekdayPrefix } from './date-words';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
-export type ParsedDate =
+type ParsedDate =
   { status: 'valid'; dateTime: string } | { status: 'ambiguous' } | { status: 'invalid' };
 
 type DateParts = [year: string, month: string, day: string];
 
-const MONTH_NAMES =
-  'january february march april may june july august september october november december'.split(
-    ' ',
-  );
 const MAX_DATE_LENGTH = 64;
 /** As in POSIX, 69 to 99 are in the 1900s. */
 const TWO_DIGIT_YEAR_PIVOT = 69;
@@ -20,7 +18,6 @@ const DEFAULT_TIME = '12:00';
 const ISO_DATE_TIME_PATTERN = /^\d{4}-?\d\d-?\d\dT[\d:.]+(Z|[+-]\d\d(:?\d\d)?)?$/;
 const TIME_PATTERN =
   /(?:t|\s+at\s+|\s+)(\d\d?)(:\d\d(?::\d\d(?:\.\d+)?)?)\s*([ap]m)?\s*(z|utc|gmt)?([+-]\d\d(?::?\d\d)?)?$/;
-const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const YEAR_LAST_PATTERN = /^(\d\d?)[./-] ?(\d\d?)[./-] ?\d\d/;
 
 /** The order that the dates of one column prove, as 25/3/2024 does; undefined if they conflict. */
@@ -34,14 +31,14 @@ export function findDateOrder(texts: readonly string[]): DateOrder | undefined {
   return orders.size === 1 ? [...orders][0] : undefined;
 }
 
-/** Reads ISO 8601, numeric and English dates. A time without a zone is local time. */
+/** Reads ISO 8601, numeric dates and month names. A time without a zone is local time. */
 export function parseContactDate(text: string, columnOrder?: DateOrder): ParsedDate {
   if (text.length > MAX_DATE_LENGTH) return { status: 'invalid' };
   if (ISO_DATE_TIME_PATTERN.test(text)) return parseIsoDateTime(text);
 
-  const lowerCaseText = text.toLowerCase();
-  const timeMatch = TIME_PATTERN.exec(lowerCaseText);
-  const parts = orderDateParts(splitDate(lowerCaseText.slice(0, timeMatch?.index)), columnOrder);
+  const foldedText = foldSearchText(text);
+  const timeMatch = TIME_PATTERN.exec(foldedText);
+  const parts = orderDateParts(splitDate(foldedText.slice(0, timeMatch?.index)), columnOrder);
   if (typeof parts === 'string') return { status: parts };
   const time = timeMatch ? formatIsoTime(timeMatch) : DEFAULT_TIME;
   const isoText = `${formatIsoDate(parts)}T${time}`;
@@ -58,11 +55,9 @@ function parseIsoDateTime(text: string): ParsedDate {
 }
 
 function splitDate(text: string): string[] {
-  const bareText = text
-    .replace(WEEKDAY_PATTERN, '')
-    .replace(/(\d)(?:st|nd|rd|th)(?: of)?/, '$1')
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
-  return bareText.match(/\d+|[a-z]+/g) ?? [];
+  const words = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3').match(/\d+|[a-z]+/g) ?? [];
+  const [first = '', ...rest] = words.filter((word) => !IGNORED_DATE_WORDS.has(word));
+  return rest.length === 3 && isWeekdayPrefix(first) ? rest : [first, ...rest];
 }
 
 function orderDateParts(
@@ -90,12 +85,6 @@ function getProvenOrder(first: string, second: string): DateOrder | undefined {
   const canSecondBeMonth = Number(second) <= 12;
   if (canFirstBeMonth === canSecondBeMonth) return undefined;
   return canFirstBeMonth ? 'monthFirst' : 'dayFirst';
-}
-
-function findMonthNumber(token: string): string | undefined {
-  if (token.length < 3) return undefined;
-  const index = MONTH_NAMES.findIndex((name) => name.startsWith(token));
-  return index === -1 ? undefined : String(index + 1);
 }
 
 function formatIsoDate([year, month, day]: DateParts): string {

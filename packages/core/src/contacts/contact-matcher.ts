@@ -13,7 +13,7 @@ const SHARED_MAILBOX_PATTERN =
  * Matches by email, phone or profile URL. Colleagues share phone numbers and mailboxes such as
  * info@, so those also need compatible names. Other links, such as a company's site, never match.
  */
-export interface ContactMatcher {
+interface ContactMatcher {
   findMatch(card: PartialContact): Connection | undefined;
   /** Matches with the same name come first. */
   findMatches(card: PartialContact): Connection[];
@@ -92,11 +92,11 @@ function listIdentifiers(card: PartialContact): Identifier[] {
 function isSamePerson(identifier: Identifier, card: PartialContact, candidate: PartialContact) {
   const { isShared, phone } = identifier;
   if (phone && !candidate.phones?.some((other) => isSamePhone(phone, other))) return false;
-  return !isShared || isSameName(card, candidate);
+  return !isShared || hasCompatibleName(card, candidate);
 }
 
 /** True unless the two cards have names that cannot belong to one person. */
-export function isSameName(first: PartialContact, second: PartialContact): boolean {
+export function hasCompatibleName(first: PartialContact, second: PartialContact): boolean {
   if (first.displayName === second.displayName) return true;
   if (isUnnamedCardOf(first, second) || isUnnamedCardOf(second, first)) return true;
   return areNamesCompatible(first.displayName, second.displayName);

@@ -1,3 +1,5 @@
+import { foldSearchText } from '../connections/search-text';
+
 const CJK_PATTERN = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
 /** Splits a name so that an address book, which joins the parts, shows it as it was written. */
@@ -11,6 +13,17 @@ export function splitDisplayName(displayName: string): { givenName: string; fami
     givenName: displayName.slice(0, spaceIndex),
     familyName: displayName.slice(spaceIndex + 1),
   };
+}
+
+/** A CJK family name comes first. An empty part leaves extra spaces. */
+export function joinNameParts(givenName: string, middleName: string, familyName: string): string {
+  return CJK_PATTERN.test(givenName) && CJK_PATTERN.test(familyName)
+    ? `${familyName} ${middleName} ${givenName}`
+    : `${givenName} ${middleName} ${familyName}`;
+}
+
+export function includesNameWords(name: string, namePart: string): boolean {
+  return splitNameWords(namePart).every((word) => splitNameWords(name).includes(word));
 }
 
 /** Equal for names that differ only in case, accents, punctuation or word order. */
@@ -35,6 +48,6 @@ function isShortForm(shortWords: string[], fullWords: string[]): boolean {
 }
 
 function splitNameWords(name: string): string[] {
-  const plainName = name.normalize('NFKD').replace(/[\u0300-\u036f'’]/g, '');
-  return plainName.toLowerCase().match(/[^\s.,()"-]+/g) ?? [];
+  const foldedName = foldSearchText(name).replace(/'/g, '');
+  return foldedName.match(/[^\s.,()"-]+/g) ?? [];
 }

@@ -1,6 +1,6 @@
 import type { Connection } from '../connections/connection';
 import { convertConnectionToContact, type Contact } from './contact';
-import { createContactMatcher, hasIdentifier, isSameName } from './contact-matcher';
+import { createContactMatcher, hasIdentifier, hasCompatibleName } from './contact-matcher';
 import { getNameKey } from './contact-name';
 
 /**
@@ -34,17 +34,17 @@ export function createImportIndex() {
   }
 
   /** The name must be unique both in the file and among the existing connections. */
-  function findNamesake(contact: Contact): Connection | undefined {
+  function findUniqueNameMatch(contact: Contact): Connection | undefined {
     if (existingIdsByName.size === 0) return undefined;
     const nameKey = getNameKey(contact.displayName);
-    const namesake = connectionsById.get(existingIdsByName.get(nameKey) ?? '');
-    if (!namesake || contactCountsByName.get(nameKey) !== 1) return undefined;
-    return isContradicted(namesake, contact) ? undefined : namesake;
+    const nameMatch = connectionsById.get(existingIdsByName.get(nameKey) ?? '');
+    if (!nameMatch || contactCountsByName.get(nameKey) !== 1) return undefined;
+    return hasConflictingDetails(nameMatch, contact) ? undefined : nameMatch;
   }
 
   /** A couple can share an email. A file that lists both names shows that they are two people. */
   function isListedSeparately({ cardSnapshot }: Connection, contact: Contact): boolean {
-    if (isSameName(cardSnapshot, contact)) return false;
+    if (hasCompatibleName(cardSnapshot, contact)) return false;
     return contactCountsByName.has(getNameKey(cardSnapshot.displayName));
   }
 
@@ -65,14 +65,14 @@ export function createImportIndex() {
       const matches = contactMatcher
         .findMatches(contact)
         .filter((match) => !isListedSeparately(match, contact));
-      const nameMatch = findIdenticalConnection(contact) ?? findNamesake(contact);
+      const nameMatch = findIdenticalConnection(contact) ?? findUniqueNameMatch(contact);
       return nameMatch ? [...matches, nameMatch] : matches;
     },
   };
 }
 
 /** When both sides have identifiers, only a common one shows that they are one person. */
-function isContradicted({ cardSnapshot: card }: Connection, contact: Contact): boolean {
+function hasConflictingDetails({ cardSnapshot: card }: Connection, contact: Contact): boolean {
   if (hasIdentifier(card) && hasIdentifier(contact)) return true;
   if (!card.company || !contact.company) return false;
   return getNameKey(card.company) !== getNameKey(contact.company);

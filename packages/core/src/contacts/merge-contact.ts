@@ -1,5 +1,5 @@
 import { countCharacters } from '../common/text';
-import { MAX_NOTES_LENGTH, type Connection } from '../connections/connection';
+import { hasMeetingDate, MAX_NOTES_LENGTH, type Connection } from '../connections/connection';
 import { addTags } from '../connections/tags';
 import type { Profile } from '../profile/profile';
 import type { PartialContact } from './contact';
@@ -8,9 +8,9 @@ import { getEmailKey, getLinkKey, getSocialKey, isSamePhone } from './contact-ke
 import { describeExcess, LIST_LIMITS, TAG_LIMIT } from './list-limits';
 import { formatSocialText } from './social-text';
 
-export interface MergeResult {
+interface MergeResult {
   connection: Connection;
-  /** User text for each missing value that a limit kept out. */
+  /** User text for each missing value that exceeds a limit. */
   problems: string[];
 }
 
@@ -41,14 +41,18 @@ export function getMergeResult(connection: Connection, contact: PartialContact):
   const { tags, rejectedTags } = addTags(connection.tags, contact.tags ?? []);
   problems.push(...rejectedTags.map((tag) => describeExcess(tag, TAG_LIMIT)));
   const metPlace = connection.metPlace || contact.metPlace || connection.metPlace;
+  const metAt = hasMeetingDate(connection) ? connection.metAt : (contact.metAt ?? connection.metAt);
 
   const isChanged =
     cardSnapshot !== connection.cardSnapshot ||
     notes !== connection.notes ||
     tags.length !== connection.tags.length ||
-    metPlace !== connection.metPlace;
+    metPlace !== connection.metPlace ||
+    metAt !== connection.metAt;
   return {
-    connection: isChanged ? { ...connection, cardSnapshot, notes, tags, metPlace } : connection,
+    connection: isChanged
+      ? { ...connection, cardSnapshot, notes, tags, metPlace, metAt }
+      : connection,
     problems,
   };
 }

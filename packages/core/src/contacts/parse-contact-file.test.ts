@@ -38,13 +38,13 @@ describe('refusals', () => {
     ['an empty file', '', 'empty'],
     ['a header without rows', 'Name,Email\n', 'empty'],
     ['prose', 'Dear team,\nthe meeting has moved.', 'unknownFormat'],
-    ['a price list', 'Name,Price,Stock\nLamp,20,3', 'unknownFormat'],
+    ['a price list', 'Name,Description,Price\nLamp,Brass,20', 'unknownFormat'],
     ['rows without a header', 'Ivo,Mobile,555 0100\nAna,Mobile,555 0101', 'unknownFormat'],
     ['a PNG image', '\x89PNG\r\n\x1a\n\0\0\0\rIHDR\xff\xfe', 'unknownFormat'],
     ['an Excel workbook', 'PK\x03\x04\x14\0', 'archive'],
     ['50,001 rows', `Name\n${'Ivo\n'.repeat(50_001)}`, 'tooManyContacts'],
     ['50,001 cards', 'BEGIN:VCARD\nFN:Ivo\nEND:VCARD\n'.repeat(50_001), 'tooManyContacts'],
-    ['101 rows with stray quotes', `Name\n${'"Ivo" Tarn\n'.repeat(101)}`, 'unbalancedQuotes'],
+    ['101 rows with unbalanced quotes', `Name\n${'"Ivo" Tarn\n'.repeat(101)}`, 'unbalancedQuotes'],
   ] as const)('refuses %s', (_description, text, reason) => {
     expect(parseContactFile(Buffer.from(text, 'latin1'))).toMatchObject({
       contacts: [],

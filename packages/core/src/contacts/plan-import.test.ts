@@ -38,6 +38,16 @@ it('keeps lastInteractionAt at createdAt for a future metAt', () => {
   expect(connection).toMatchObject({ lastInteractionAt: NOW, createdAt: NOW });
 });
 
+it.each([
+  [undefined, '2024-03-25T12:00:00.000Z'],
+  ['2025-01-01T12:00:00.000Z', '2025-01-01T12:00:00.000Z'],
+])('gives a match that was imported with metAt %s the metAt %s', (metAt, expectedMetAt) => {
+  const ivo = { displayName: 'Ivo', emails: ['ivo@example.com'] };
+  const connections = importContacts([{ ...ivo, metAt }]);
+  const [connection] = importContacts([{ ...ivo, metAt: '2024-03-25T12:00:00.000Z' }], connections);
+  expect(connection?.metAt).toBe(expectedMetAt);
+});
+
 it('stores a repeated number once', () => {
   const [connection] = importContacts([{ displayName: 'Ivo', phones: ['555-0100', '555 0100'] }]);
   expect(connection?.cardSnapshot.phones).toEqual(['555-0100']);
@@ -56,12 +66,12 @@ it.each([
   ['a company website', { links: [{ label: '', url: 'https://example.com' }] }],
   ['a company profile', { links: [{ label: '', url: 'https://github.com/tessel' }] }],
   ['a family email', { emails: ['tarns@example.com'] }],
-])('keeps apart two people in a file who share %s', (_description, details) => {
+])('does not merge two people in a file who share %s', (_description, details) => {
   const contacts = ['Ivo Tarn', 'Ana Tarn'].map((displayName) => ({ displayName, ...details }));
   expect(importContacts(contacts)).toHaveLength(2);
 });
 
-it('keeps apart namesakes in a file whose notes differ', () => {
+it('does not merge equal names in a file whose notes differ', () => {
   const contacts = ['Baker', 'Pilot'].map((notes) => ({ displayName: 'Sam', notes }));
   expect(importContacts(contacts)).toHaveLength(2);
 });
@@ -76,7 +86,7 @@ it('completes a connection that has only a name', () => {
 it.each([
   ['email', { emails: ['a@example.com'] }, { emails: ['b@example.com'] }],
   ['company', { company: 'Tessel' }, { company: 'Moraine' }],
-])('does not match a namesake with another %s', (_field, card, details) => {
+])('does not match an equal name with another %s', (_field, card, details) => {
   const plan = getPlan([{ displayName: 'Sam', ...details }], [buildConnection('Sam', { card })]);
   expect(plan.matchedCount).toBe(0);
 });

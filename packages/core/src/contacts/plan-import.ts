@@ -14,7 +14,7 @@ export interface ImportPlan {
   matchedCount: number;
   /** The number of contacts that repeat a person from earlier in the file. */
   repeatedCount: number;
-  /** The values that a matched connection has no room for. */
+  /** The values that exceed a limit of the matched connection. */
   errors: ContactFileError[];
 }
 
@@ -88,7 +88,7 @@ export function* planImport(
 function createImportedConnection(contact: Contact, { now, createId }: ImportContext): Connection {
   const id = createId();
   const metAt = contact.metAt ?? now;
-  const themeId = contact.themeId ?? pickThemeId(contact.displayName);
+  const themeId = contact.themeId ?? deriveThemeId(contact.displayName);
   const card = toCardFields({ ...contact, ...removeRepeatedDetails(contact), themeId });
   return {
     id,
@@ -105,6 +105,6 @@ function createImportedConnection(contact: Contact, { now, createId }: ImportCon
 }
 
 /** Varies with the name, so that an imported list is not all one colour. */
-function pickThemeId(displayName: string): string | undefined {
+function deriveThemeId(displayName: string): string | undefined {
   return CARD_THEMES[(displayName.charCodeAt(0) + displayName.length) % CARD_THEMES.length]?.id;
 }

@@ -9,3 +9,9 @@ export function parseSocialText(text: string): Social | undefined {
   const [, network, handle] = /^([^:]+): (.+)$/.exec(text) ?? [];
   return network && handle ? { network, handle } : parseSocialUrl(text);
 }
+
+/** Builds the URL for a handle on `serviceName`, as files name it. Other text is returned as is. */
+export function resolveProfileUrl(serviceName: string, text: string): string {
+  const network = serviceName.toLowerCase().replace('twitter', 'x');
+  return getSocialUrl({ network, handle: text.trim().replace(/^(x-apple:|@)/, '') }) ?? text;
+}

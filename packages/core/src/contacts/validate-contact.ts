@@ -12,14 +12,14 @@ import { parseSocialText } from './social-text';
 
 /** Google and Android put every contact in this group. */
 const DEFAULT_GROUP_PATTERN = /^my ?contacts$/i;
-/** Nothing, a rule made of punctuation, or the total at the end of a sheet. */
+/** An empty string, a separator row of punctuation, or a spreadsheet's total row. */
 const NON_NAME_PATTERN = /^([\s#*.=_`~-]*|total:?( ?\d+( \w+)?)?)$/i;
 const DAY_NUMBER_PATTERN = /^\d{5}([.,]\d+)?$/;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
 
-/** The unchecked text of one row or card. An absent value is an empty string. */
+/** The unvalidated text of one row or card. An absent value is an empty string. */
 export interface RawContact {
-  /** True for Wellmet's own export, whose whitespace and tags must not be tidied. */
+  /** True for Wellmet's own export, whose whitespace and tags must not be normalized. */
   isVerbatim: boolean;
   name: string;
   headline: string;

@@ -9,7 +9,7 @@ import {
 } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
-export type NewConnection = Required<Pick<Connection, 'cardSnapshot' | 'creationSource'>> &
+type NewConnection = Required<Pick<Connection, 'cardSnapshot' | 'creationSource'>> &
   Partial<
     Pick<Connection, 'peerUserId' | 'peerPublicKey' | 'exchangeId' | 'notes' | 'tags' | 'metPlace'>
   >;

@@ -2,8 +2,8 @@ import type { AccountContext } from '../account/account-context';
 import { deleteTextDrafts } from './text-drafts';
 
 /**
- * Deletes connections with their reminders, meetups, drafts and photos. The connections go last,
- * so an interrupted deletion leaves no orphan and the user can repeat it.
+ * Deletes connections with their reminders, meetups, drafts and photos. The connections are deleted
+ * last, so an interrupted deletion leaves no orphan and the user can repeat it.
  */
 export async function deleteConnections(
   account: AccountContext,

@@ -2,8 +2,7 @@ import { findActiveEvent, toIsoDateTime, type Meetup } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 import { recordInteraction } from './record-interaction';
 
-export type NewMeetup = Pick<Meetup, 'connectionId'> &
-  Partial<Pick<Meetup, 'id' | 'date' | 'note'>>;
+type NewMeetup = Pick<Meetup, 'connectionId'> & Partial<Pick<Meetup, 'id' | 'date' | 'note'>>;
 
 /** `date` defaults to now. Calling it again with the same `id` adds no second meetup. */
 export async function logMeetup(account: AccountContext, fields: NewMeetup): Promise<void> {

@@ -1,10 +1,12 @@
 import {
   appendMissingText,
   applyConnectionMerge,
+  hasMeetingDate,
   planConnectionMerge,
   type Connection,
 } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
+import { getDeviceContactId, setDeviceContactId } from '../contact-files/device-contact-ids';
 import type { Collection } from '../storage/collection';
 import { deleteConnections } from './delete-connections';
 import { getTextDraft } from './text-drafts';
@@ -17,8 +19,8 @@ export interface MergePair {
 }
 
 /**
- * Moves everything of `sourceId` to `targetId`, then deletes the source. Every step is idempotent
- * and the source goes last, so after a crash the merge is offered again and completes.
+ * Moves everything of `sourceId` to `targetId`, then deletes the source. Every step is idempotent,
+ * so after a crash the merge is offered again and completes.
  * `hasOverflow` means that notes or tags over the limits went into a meetup's note.
  */
 export async function mergeConnections(
@@ -31,12 +33,12 @@ export async function mergeConnections(
   if (!target || !storedSource) return { hasOverflow: false };
   const source = includeDrafts(account, storedSource);
   const plan = planConnectionMerge(target, source);
+  const hasOverflow = plan.overflowText !== '';
 
-  const loggedMeetup = meetups.get(plan.meetup.id);
-  await meetups.save({
-    ...(loggedMeetup ?? plan.meetup),
-    note: appendMissingText((loggedMeetup ?? plan.meetup).note, plan.overflowText),
-  });
+  if (hasMeetingDate(source) || hasOverflow) {
+    const meetup = meetups.get(plan.meetup.id) ?? plan.meetup;
+    await meetups.save({ ...meetup, note: appendMissingText(meetup.note, plan.overflowText) });
+  }
 
   function replaceReferences<Value extends { id: string }>(
     collection: Collection<Value>,
@@ -51,9 +53,12 @@ export async function mergeConnections(
   await replaceReferences(recommendations, 'subjectConnectionId');
   await replaceReferences(recommendations, 'toConnectionId');
   await replaceReferences(places, 'sharedByConnectionId');
+  const deviceContactId =
+    getDeviceContactId(account, targetId) ?? getDeviceContactId(account, sourceId);
+  if (deviceContactId) await setDeviceContactId(account, targetId, deviceContactId);
   await connections.update(targetId, (latest) => applyConnectionMerge(latest, source, plan));
   await deleteConnections(account, [sourceId]);
-  return { hasOverflow: plan.overflowText !== '' };
+  return { hasOverflow };
 }
 
 /** The source's drafts are deleted with it, so their text joins the merge. */

@@ -30,9 +30,15 @@ export function findMergePairs(
   // A merge into a blocked person would hide the other card from the list.
   return processInBatches(account.services.clock, connection.blocked ? [] : candidates, (batch) => {
     for (const candidate of batch) {
-      if (!matcher.findMatch(candidate.cardSnapshot)) continue;
       const [target, source] = hasApp ? [connection, candidate] : [candidate, connection];
-      onMatch({ targetId: target.id, sourceId: source.id });
+      // An empty displayName matches any. A typed name can be a nickname, whereas an import can
+      // hold many colleagues with one phone number.
+      const card = candidate.cardSnapshot;
+      if (
+        matcher.findMatch(source.creationSource === 'import' ? card : { ...card, displayName: '' })
+      ) {
+        onMatch({ targetId: target.id, sourceId: source.id });
+      }
     }
   });
 }

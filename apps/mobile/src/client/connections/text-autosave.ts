@@ -17,7 +17,7 @@ const DEBOUNCE_MS = 600;
 const MAX_SAVE_DELAY_MS = 5_000;
 const MERGE_SEPARATORS = { notes: '\n', metPlace: ' / ' };
 
-export interface TextAutosaveState {
+interface TextAutosaveState {
   text: string;
   /** In `pending` and `failed`, `text` exists only in memory. */
   status: 'unedited' | 'pending' | 'saved' | 'failed';

@@ -47,3 +47,13 @@ export async function deleteTextDrafts(
   if (account.localValues.get(TEXT_DRAFTS).every(isRetained)) return;
   await account.localValues.update(TEXT_DRAFTS, (drafts) => drafts.filter(isRetained));
 }
+
+/** For connections that sync has deleted. */
+export function deleteOrphanedDrafts(account: AccountContext): Promise<void> {
+  const { recordsById } = account.records.connections.store.getState();
+  const connectionIds = account.localValues.get(TEXT_DRAFTS).map((draft) => draft.connectionId);
+  return deleteTextDrafts(
+    account,
+    new Set(connectionIds.filter((id) => recordsById.get(id)?.isDeleted)),
+  );
+}

@@ -6,19 +6,11 @@ import {
   type Connection,
   type Profile,
 } from '@wellmet/core';
-import { z } from 'zod';
 import type { AccountContext } from '../account/account-context';
 import type { DeviceContact } from '../services/device-contacts';
-import { defineLocalValue } from '../storage/local-values';
+import { getDeviceContactId, setDeviceContactId } from './device-contact-ids';
 
-/** Device contact ids by connection id. They find a contact whose details have since changed. */
-const DEVICE_CONTACT_IDS = defineLocalValue(
-  'deviceContactIds',
-  z.record(z.string(), z.string()),
-  {},
-);
-
-export type DeviceContactOutcome =
+type DeviceContactOutcome =
   'created' | 'updated' | 'unchanged' | 'permissionDenied' | 'permissionBlocked';
 
 /** Copies the card, and never the notes or tags. An existing contact gets only what it lacks. */
@@ -32,16 +24,11 @@ export async function addToDeviceContacts(
 
   const card = connection.cardSnapshot;
   const contacts = await deviceContacts.listContacts();
-  const storedId = account.localValues.get(DEVICE_CONTACT_IDS)[connection.id];
+  const storedId = getDeviceContactId(account, connection.id);
   const contact =
     contacts.find(({ id }) => id === storedId) ?? findAddressBookEntry(contacts, card);
   const contactId = contact?.id ?? (await createContact(account, card));
-  if (contactId !== storedId) {
-    await account.localValues.update(DEVICE_CONTACT_IDS, (ids) => ({
-      ...ids,
-      [connection.id]: contactId,
-    }));
-  }
+  if (contactId !== storedId) await setDeviceContactId(account, connection.id, contactId);
   return contact ? completeContact(account, contact, card) : 'created';
 }
 

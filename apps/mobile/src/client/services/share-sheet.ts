@@ -8,7 +8,7 @@ export interface SharedFile {
 /** Sharing resolves whether the user sends or cancels: Android does not report which. */
 export interface ShareSheet {
   shareText(text: string): Promise<void>;
-  /** The file stays in the app's cache, because the receiving app can read it at any later time. */
+  /** The file stays cached until `deleteSharedFiles`, because the receiving app may read it later. */
   shareFile(file: SharedFile): Promise<void>;
   deleteSharedFiles(): Promise<void>;
 }

@@ -1,3 +1,5 @@
+import { isEmailAddress } from '../../profile/contact-fields';
+
 /** Separates the values of one cell in Wellmet's export. */
 const LIST_SEPARATOR = '; ';
 
@@ -44,6 +46,14 @@ function createListParser(separator: string): (cell: string) => string[] {
 }
 
 export const parseTextList = createListParser('[,;|]');
+
+/** A space or slash separates only whole addresses, so that "Ada <ada@example.com>" is one value. */
+export function parseEmailList(cell: string): string[] {
+  return parseTextList(cell).flatMap((value) => {
+    const parts = value.split(/[\s/]+/);
+    return parts.every(isEmailAddress) ? parts : value;
+  });
+}
 
 /** A comma or semicolon can also introduce an extension, or be the decimal mark of 4,2E+11. */
 export const parsePhoneList = createListParser(

@@ -1,7 +1,14 @@
 import type { Link } from '../../profile/profile';
-import { getSocialUrl } from '../../profile/social-networks';
+import { includesNameWords, joinNameParts } from '../contact-name';
+import { resolveProfileUrl } from '../social-text';
 import type { RawContact } from '../validate-contact';
-import { parsePhoneList, parseTextList, parseUrlList, unescapeCell } from './csv-cells';
+import {
+  parseEmailList,
+  parsePhoneList,
+  parseTextList,
+  parseUrlList,
+  unescapeCell,
+} from './csv-cells';
 import { getColumnKey, type CsvColumns, type CsvField } from './csv-columns';
 
 /** What people and spreadsheets put in a cell that has no value. "Na" and "Null" are names. */
@@ -28,7 +35,8 @@ export function readCsvContact(columns: CsvColumns, cells: string[]): RawContact
     .filter(Boolean)
     .map((url, index): Link => ({ label: labels[index] ?? '', url }));
   for (const index of indexesByField.get('socialHandle') ?? []) {
-    links.push({ label: '', url: getProfileUrl(columns.names[index] ?? '', getCell(index)) });
+    const serviceName = getColumnKey(columns.names[index] ?? '').replace(/(handle|url)$/, '');
+    links.push({ label: '', url: resolveProfileUrl(serviceName, getCell(index)) });
   }
 
   // A column named "Met at" holds a date in some sheets and a place in others.
@@ -46,7 +54,7 @@ export function readCsvContact(columns: CsvColumns, cells: string[]): RawContact
     links,
     socials: getCells('socials').flatMap(parseTextList),
     phones: getCells('phones').flatMap(parsePhoneList),
-    emails: getCells('emails').flatMap(parseTextList),
+    emails: getCells('emails').flatMap(parseEmailList),
     tags: getCells('tags').flatMap(parseTextList),
     notes: getCells('notes').join('\n\n'),
     metAt: isPlace ? '' : metAtText,
@@ -64,15 +72,9 @@ function joinName(getText: (field: CsvField) => string): string {
   const name = getText('fullName');
   const firstName = getText('firstName').trim();
   const lastName = getText('lastName').trim();
-  if (name.trim() === '') return `${firstName} ${getText('middleName')} ${lastName}`;
-  if (lastName === '' && !name.includes(firstName)) return `${firstName} ${name}`;
-  if (firstName === '' && !` ${name}`.includes(` ${lastName}`)) return `${name} ${lastName}`;
-  return name;
-}
-
-/** A column named after a network holds a handle or a URL. */
-function getProfileUrl(columnName: string, cell: string): string {
-  const service = getColumnKey(columnName).replace(/(handle|url)$/, '');
-  const network = service === 'twitter' ? 'x' : service;
-  return getSocialUrl({ network, handle: cell.trim().replace(/^@/, '') }) ?? cell;
+  const middleName = getText('middleName');
+  if (name.trim() === '') return joinNameParts(firstName, middleName, lastName);
+  const isNamePart =
+    (firstName === '') !== (lastName === '') && !includesNameWords(name, firstName + lastName);
+  return isNamePart ? joinNameParts(firstName || name, middleName, lastName || name) : name;
 }

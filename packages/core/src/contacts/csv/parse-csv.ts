@@ -12,8 +12,8 @@ import { readCsvContact } from './csv-contact';
 import { normalizeLineEnds, type CsvHeader } from './csv-header';
 import { splitCsvRows } from './csv-rows';
 
-/** Each damaged row costs a scan of a whole chunk. */
-const MAX_DAMAGED_ROW_COUNT = 100;
+/** Each malformed row costs a scan of a whole chunk. */
+const MAX_MALFORMED_ROW_COUNT = 100;
 const SPLIT_PROGRESS = 0.15;
 
 interface DataRow {
@@ -28,14 +28,14 @@ export function* parseCsvIncrementally(
   const text = normalizeLineEnds(fileText);
   const rows: DataRow[] = [];
   let rowNumber = 0;
-  let damagedRowCount = 0;
+  let malformedRowCount = 0;
   for (const { cells, endIndex } of splitCsvRows(text, header.delimiter)) {
     rowNumber += 1;
     if (rowNumber <= header.rowNumber) continue;
-    if (cells === null) damagedRowCount += 1;
+    if (cells === null) malformedRowCount += 1;
     if (cells === null || hasData(cells, header.columns)) rows.push({ rowNumber, cells });
     if (rows.length > MAX_CONTACTS_PER_FILE) return createRefusal('tooManyContacts');
-    if (damagedRowCount > MAX_DAMAGED_ROW_COUNT) return createRefusal('unbalancedQuotes');
+    if (malformedRowCount > MAX_MALFORMED_ROW_COUNT) return createRefusal('unbalancedQuotes');
     yield (endIndex / text.length) * SPLIT_PROGRESS;
   }
   return yield* scaleTaskProgress(parseRows(rows, header.columns), SPLIT_PROGRESS, 1);

@@ -93,7 +93,7 @@ describe('file structure', () => {
     expect(parseNames(text)).toEqual(['Ivo Tarn']);
   });
 
-  it('reports megabytes of parameters as damage', () => {
+  it('reports megabytes of parameters as malformed', () => {
     const { errors } = parseVCards(buildCard(`FN;${'a'.repeat(10_000_000)}:Ivo`));
     expect(errors).toMatchObject([{ scope: 'contact' }]);
   });
@@ -111,7 +111,7 @@ describe('file structure', () => {
     ['FN:Bo\r\nEND:VCARD\r\n', 'Card 2: Its beginning is missing.'],
     [buildCard('FN:Bo', '%%garbage'), 'Card 2: It is damaged at the line “%%garbage”.'],
     [buildCard('FN;X="a:Bo'), 'Card 2: It is damaged at the line “FN;X="a:Bo”.'],
-  ])('imports the cards around the damaged card %j', (damagedCard, message) => {
+  ])('imports the cards around the malformed card %j', (damagedCard, message) => {
     expect(parseVCards(firstCard + damagedCard + lastCard)).toMatchObject({
       contacts: [{ displayName: 'Ana' }, { displayName: 'Cy' }],
       errors: [{ scope: 'contact', message }],

@@ -15,12 +15,12 @@ const BOUNDARY_PATTERN =
   /(?:^\s*|[\r\n])(?=[be\ufeff])(END: ?VCARD)?\ufeff?(BEGIN: ?VCARD)?[ \t]*(?=[\r\n]|$)/gi;
 const SPLIT_PROGRESS = 0.1;
 
-type CardText = { body: string } | { damage: string };
+type CardText = { body: string } | { errorMessage: string };
 
-const MISSING_BEGIN: CardText = { damage: 'Its beginning is missing.' };
-const MISSING_END: CardText = { damage: 'It is cut off before its end.' };
+const MISSING_BEGIN: CardText = { errorMessage: 'Its beginning is missing.' };
+const MISSING_END: CardText = { errorMessage: 'It is cut off before its end.' };
 
-/** Reads vCard 2.1, 3.0 and 4.0. Never throws; a damaged card gives an error and no contact. */
+/** Reads vCard 2.1, 3.0 and 4.0. Never throws; a malformed card gives an error and no contact. */
 export function parseVCards(text: string): ContactFileResult {
   return runTaskToCompletion(parseVCardsIncrementally(text));
 }
@@ -60,8 +60,8 @@ function* parseCards(cards: CardText[]): IncrementalTask<ContactFileResult> {
   for (const [index, card] of cards.entries()) {
     const location = `Card ${index + 1}`;
     const content = 'body' in card ? parseVCardProperties(card.body) : card;
-    if ('damage' in content) {
-      addSkippedContact(result, location, content.damage);
+    if ('errorMessage' in content) {
+      addSkippedContact(result, location, content.errorMessage);
     } else if ('invalidLine' in content) {
       const cause = `It is damaged at the line ${quoteValue(content.invalidLine)}.`;
       addSkippedContact(result, location, cause);

@@ -1,5 +1,6 @@
 import type { Link } from '../../profile/profile';
-import { getSocialUrl } from '../../profile/social-networks';
+import { joinNameParts } from '../contact-name';
+import { resolveProfileUrl } from '../social-text';
 import type { RawContact } from '../validate-contact';
 import type { VCardProperty } from './vcard-properties';
 
@@ -50,14 +51,15 @@ export function readVCardContact(properties: VCardProperty[]): RawContact {
     } else if (name === 'url') {
       links.push({ label: labelsByGroup.get(parameters.group) ?? '', url: unescapeText(value) });
     } else if (name === 'x-socialprofile' || name === 'socialprofile') {
-      links.push({ label: '', url: getProfileUrl(parameters, unescapeText(value)) });
+      const serviceName = parameters['service-type'] ?? parameters.type ?? '';
+      links.push({ label: '', url: resolveProfileUrl(serviceName, unescapeText(value)) });
     }
   }
 
   const formattedName = getText('fn');
   return {
     isVerbatim: propertiesByName.has('x-wellmet-met-at'),
-    name: formattedName.trim() ? formattedName : unescapeText(joinNameParts(getValue('n'))),
+    name: formattedName.trim() ? formattedName : unescapeText(formatStructuredName(getValue('n'))),
     headline: getText('title') || getText('role'),
     company: unescapeText(splitValue(getValue('org'), ';').find(Boolean) ?? ''),
     message: getText('x-wellmet-message'),
@@ -104,14 +106,10 @@ function splitValue(value: string, separator: ',' | ';'): string[] {
   return [...parts, value.slice(startIndex)];
 }
 
-function joinNameParts(structuredName: string): string {
-  const [familyName = '', givenName = '', middleNames = ''] = splitValue(structuredName, ';');
-  return [givenName, middleNames, familyName].flatMap((part) => splitValue(part, ',')).join(' ');
-}
-
-/** A social profile property holds a URL, or a handle with the network in a parameter. */
-function getProfileUrl(parameters: VCardProperty['parameters'], value: string): string {
-  const service = (parameters['service-type'] ?? parameters.type ?? '').toLowerCase();
-  const network = service === 'twitter' ? 'x' : service;
-  return getSocialUrl({ network, handle: value.replace(/^(x-apple:|@)/, '') }) ?? value;
+/** In the N property, a comma separates several names of one kind. */
+function formatStructuredName(value: string): string {
+  const [familyName = '', givenName = '', middleName = ''] = splitValue(value, ';').map((part) =>
+    splitValue(part, ',').join(' '),
+  );
+  return joinNameParts(givenName, middleName, familyName);
 }

@@ -1,4 +1,4 @@
-import { formatCardRole, getSearchExcerpts, type Connection } from '@wellmet/core';
+import { formatCardRole, getSearchExcerpts, hasMeetingDate, type Connection } from '@wellmet/core';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Tag from 'lucide-react-native/icons/tag';
@@ -35,11 +35,10 @@ export function ConnectionRow({
   const card = connection.cardSnapshot;
   const excerpts = getSearchExcerpts(connection, query);
   const role = excerpts.some(({ field }) => field === 'role') ? '' : formatCardRole(card);
+  const meetingDay = hasMeetingDate(connection) && formatDay(connection.metAt, clock.getNowMs());
   const meeting = excerpts.some(({ field }) => field !== 'role')
     ? ''
-    : [formatDay(connection.metAt, clock.getNowMs()), connection.metPlace]
-        .filter(Boolean)
-        .join(' · ');
+    : [meetingDay, connection.metPlace].filter(Boolean).join(' · ');
   const excerptTexts = excerpts.map(({ segments }) => segments.map(({ text }) => text).join(''));
 
   return (

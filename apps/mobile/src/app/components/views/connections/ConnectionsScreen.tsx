@@ -11,6 +11,7 @@ import { IconButton } from '../../ui/buttons/IconButton';
 import { SearchField } from '../../ui/inputs/SearchField';
 import { Screen } from '../../ui/layout/Screen';
 import { RemindersButton } from '../reminders/RemindersButton';
+import { SyncNotices } from '../sync/SyncNotices';
 import { ConnectionList } from './ConnectionList';
 import { ConnectionsListHeader } from './ConnectionsListHeader';
 import { FilterSheet } from './FilterSheet';
@@ -71,6 +72,7 @@ export function ConnectionsScreen() {
   if (connections.length === 0) {
     return (
       <Screen {...headerProps}>
+        <SyncNotices />
         <NoConnections />
       </Screen>
     );

@@ -1,4 +1,4 @@
-import { excludeBlockedConnections, getEveningNoteEntries } from '@wellmet/core';
+import { getEveningNoteEntries } from '@wellmet/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import type { ScreenProps } from '../../../navigation/route-params';
@@ -7,16 +7,14 @@ import { Button } from '../../ui/buttons/Button';
 import { EmptyState } from '../../ui/elements/EmptyState';
 import { Screen } from '../../ui/layout/Screen';
 import { EveningNoteStep } from './EveningNoteStep';
+import { useVisibleConnections } from './use-visible-connections';
 
 export function EveningNotesScreen({ navigation }: ScreenProps<'EveningNotes'>) {
   const { records, services } = useAccount();
+  const connections = useVisibleConnections();
   // Read once, because saving a note would remove that person in the middle of their step.
   const [entries] = useState(() =>
-    getEveningNoteEntries(
-      excludeBlockedConnections(records.connections.getAll(), records.blocks.getAll()),
-      records.meetups.getAll(),
-      services.clock.getNowMs(),
-    ),
+    getEveningNoteEntries(connections, records.meetups.getAll(), services.clock.getNowMs()),
   );
   const [stepIndex, setStepIndex] = useState(0);
   const entry = entries[stepIndex];

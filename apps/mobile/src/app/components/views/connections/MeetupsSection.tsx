@@ -1,5 +1,6 @@
-import type { Connection } from '@wellmet/core';
+import { hasMeetingDate, type Connection } from '@wellmet/core';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Download from 'lucide-react-native/icons/download';
 import Handshake from 'lucide-react-native/icons/handshake';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
@@ -59,8 +60,8 @@ export function MeetupsSection({ connection }: { connection: Connection }) {
           />
         )}
         <ListRow
-          icon={Handshake}
-          title="First met"
+          icon={hasMeetingDate(connection) ? Handshake : Download}
+          title={hasMeetingDate(connection) ? 'First met' : 'Imported'}
           subtitle={appendEventName(formatDate(connection.metAt), connection.eventId)}
         />
       </RowGroup>
