@@ -29,9 +29,10 @@ async function inviteBen() {
   await world.advance(INVITE_MS);
 }
 
-/** Finds by label, which is much faster than by role among a board's buttons. */
+/** Skips the role and visibility checks of `press`, which are slow among a board's buttons. */
 async function pressAndDeliver(phone: typeof ada, label: string | RegExp) {
-  await world.runAction(() => fireEvent.press(phone.screen.getAllByLabelText(label)[0]));
+  const [control] = phone.screen.getAllByLabelText(label, { includeHiddenElements: true });
+  await world.runAction(() => fireEvent.press(control));
   await world.advance(DELIVERY_MS);
 }
 
@@ -164,6 +165,14 @@ describe('Odd Shape Duel', () => {
     await pressAndDeliver(ada, findOddLabel(readShapeLabels(ada)));
     const lastEffects = [ada, ben].map(({ fakes }) => fakes.audioPlayer.playedEffects.at(-1));
     expect(lastEffects).toEqual(['pointWon', 'pointLost']);
+  });
+
+  it('starts no round while a system dialog covers the game', async () => {
+    await world.runAction(() => ada.fakes.appLifecycle.setState('inactive'));
+    await pressAndDeliver(ben, findOddLabel(readShapeLabels(ben)));
+    await world.advance(REVEAL_MS + COUNTDOWN_MS);
+    expect(ben.screen.getByText(/^Round 2/)).toBeOnTheScreen();
+    expect(ada.screen.getByText(/^Round 1/)).toBeOnTheScreen();
   });
 
   it('shows "Opponent left" after 5 s without a heartbeat', async () => {

@@ -5,6 +5,7 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 const LONG_NAME = 'Maximiliana-Theodora Wolfeschlegelstein 山田';
 const LINE_COUNT = 49;
+const RESULT_DELAY_MS = 600;
 
 interface Players extends Pick<ScenarioContext, 'capture'> {
   ada: PhoneDriver;
@@ -46,6 +47,16 @@ async function pairPhones({ ada, ben, capture }: Players) {
   await ada.press('Play');
 }
 
+/** A locator's `click` would scroll the screen, because the outer targets extend past its edge. */
+async function tapFreeLine({ frame }: PhoneDriver, freeLineIndex: number) {
+  const box = await frame
+    .getByLabel(/line: free$/)
+    .nth(freeLineIndex)
+    .boundingBox();
+  if (!box) throw new Error(`no line at freeLineIndex ${freeLineIndex}`);
+  await frame.page().mouse.click(box.x + box.width / 2, box.y + box.height / 2);
+}
+
 async function playBoxClaim({ ada, ben, capture }: Players) {
   const random = createGameRandom(3, 1);
   await ada.waitForText('Your turn');
@@ -59,10 +70,7 @@ async function playBoxClaim({ ada, ben, capture }: Players) {
       await capture(watcher, 'boxes-other-turn');
     }
     const freeLineIndex = random.getInteger(0, LINE_COUNT - drawnCount - 1);
-    await mover.frame
-      .getByLabel(/line: free$/)
-      .nth(freeLineIndex)
-      .click();
+    await tapFreeLine(mover, freeLineIndex);
     await watcher.frame
       .getByLabel(/line: drawn$/)
       .nth(drawnCount)
@@ -70,7 +78,7 @@ async function playBoxClaim({ ada, ben, capture }: Players) {
   }
 
   await ben.press('Rematch');
-  await ada.frame.waitForTimeout(600);
+  await ada.frame.waitForTimeout(RESULT_DELAY_MS);
   await capture(ada, 'boxes-result');
   await capture(ben, 'boxes-rematch-requested');
   await ada.press('Accept rematch');
@@ -82,8 +90,9 @@ async function playBoxClaim({ ada, ben, capture }: Players) {
   await ada.press('Back');
 }
 
-/** Waits for the next grid, and returns the labels of its odd shape and of another one. */
-async function readShapeGrid(phone: PhoneDriver) {
+/** Waits for the round's grid, and returns the labels of its odd shape and of another one. */
+async function readShapeGrid(phone: PhoneDriver, roundIndex: number) {
+  await phone.waitForText(`Round ${roundIndex + 1} · first to 7`);
   await phone.waitForText('Which one is different?');
   const labels = await phone.frame
     .getByLabel(/^Row \d/)
@@ -103,7 +112,7 @@ async function playOddShapeDuel({ ada, ben, capture }: Players) {
   await capture(ada, 'duel-countdown');
 
   for (const [roundIndex, winner] of [ada, ben, ada, ada, ben, ada, ada, ada, ada].entries()) {
-    const { oddLabel, wrongLabel } = await readShapeGrid(winner);
+    const { oddLabel, wrongLabel } = await readShapeGrid(winner, roundIndex);
     if ([0, 3, 4, 6, 7].includes(roundIndex)) await capture(ada, `duel-round-${roundIndex + 1}`);
     if (roundIndex === 1) {
       await ada.press(wrongLabel);
@@ -113,6 +122,7 @@ async function playOddShapeDuel({ ada, ben, capture }: Players) {
     if (roundIndex === 2) await capture(ada, 'duel-point');
   }
   await ben.waitForText('Ada wins');
+  await ada.frame.waitForTimeout(RESULT_DELAY_MS);
   await capture(ada, 'duel-won');
   await capture(ben, 'duel-lost');
 }

@@ -154,6 +154,16 @@ describe('duel rounds', () => {
     expect(await readDeliveredTaps()).toEqual({ host: null });
   });
 
+  it('continue with the next round after one was scored while they were stopped', async () => {
+    await world.clock.advance(COUNTDOWN_MS);
+    stopRounds();
+    getSession(ben).submitAction({ type: 'reportTap', roundIndex: 0, tap: null });
+    await world.clock.advance(DELIVERY_MS);
+    rounds.startRounds();
+    await world.clock.advance(5_000);
+    expect(rounds.store.getState()).toMatchObject({ phase: 'search', round: { index: 1 } });
+  });
+
   it('show no grid while stopped', async () => {
     stopRounds();
     await world.clock.advance(MINUTE_MS);

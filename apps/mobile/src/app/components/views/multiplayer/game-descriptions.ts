@@ -20,7 +20,7 @@ export const TWO_PLAYER_GAMES: Record<TwoPlayerGameId, TwoPlayerGameDescription>
   oddShapeDuel: {
     title: 'Odd Shape Duel',
     tagline: 'Spot it first',
-    rules: 'You both see the same shapes. Tap the odd one first to score. First to 7 wins.',
+    rules: 'One shape is different. Tap it before your opponent does. First to 7 wins.',
     Art: DuelTileArt,
   },
 };

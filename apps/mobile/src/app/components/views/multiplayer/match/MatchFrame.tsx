@@ -52,6 +52,8 @@ export function MatchFrame({
   const { game, winCounts } = state.match;
   const result = describeResult(state, session);
   const winner = game.isFinished ? getLeadingPlayer(game.scores) : null;
+  const headlineColor =
+    highlightedPlayer === ownRole ? playerColors[ownRole].solid : colors.textMuted;
   const announcement = result ? `${result.title} ${result.message} ${result.hint}` : headline;
 
   useLeaveGuard(result === undefined);
@@ -80,7 +82,7 @@ export function MatchFrame({
         result ? (
           <RematchButton session={session} />
         ) : (
-          <Headline text={headline} player={highlightedPlayer} />
+          <Headline text={headline} color={headlineColor} />
         )
       }
     >
@@ -101,16 +103,16 @@ export function MatchFrame({
         <View aria-hidden={result !== undefined} style={styles.fill}>
           {children}
         </View>
-        {result && <ResultCard {...result} />}
         {result?.isWin && (
           <Celebration colors={[...playerColors[ownRole].gradient, colors.light]} />
         )}
+        {result && <ResultCard {...result} isGameFinished={game.isFinished} />}
       </View>
     </GameFrame>
   );
 }
 
-function Headline({ text, player }: { text: string; player?: PlayerRole }) {
+function Headline({ text, color }: { text: string; color: string }) {
   return (
     <AppText
       variant="heading"
@@ -118,7 +120,7 @@ function Headline({ text, player }: { text: string; player?: PlayerRole }) {
       numberOfLines={1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-      style={[styles.fill, player && { color: playerColors[player].solid }]}
+      style={[styles.fill, { color }]}
     >
       {text}
     </AppText>

@@ -1,13 +1,14 @@
 import type { PlayerRole } from '@wellmet/core';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { applyOpacity, colors, radii, spacing } from '../../../../theme';
 import { playerColors } from '../../../../theme/two-player-colors';
 import { AppText } from '../../../ui/elements/AppText';
 import { Avatar } from '../../../ui/elements/Avatar';
 import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
 
-const AVATAR_SIZE = 32;
+/** On a shorter screen, the board needs all the height that it can get. */
+const MIN_HEIGHT_FOR_LARGE_CARD = 720;
 
 interface PlayerScoreProps {
   player: PlayerRole;
@@ -27,6 +28,7 @@ export function PlayerScore({
   isHighlighted,
   children,
 }: PlayerScoreProps) {
+  const isLarge = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_CARD;
   const color = playerColors[player].solid;
   return (
     <View
@@ -34,13 +36,14 @@ export function PlayerScore({
       aria-label={`${name}: ${score}`}
       style={[
         styles.card,
+        isLarge && styles.largeCard,
         isHighlighted && { borderColor: color, boxShadow: `0 0 12px ${applyOpacity(color, 0.5)}` },
       ]}
     >
-      <Avatar {...avatar} size={AVATAR_SIZE} />
+      <Avatar {...avatar} size={isLarge ? 44 : 32} />
       <View style={styles.text}>
         <AppText
-          variant="captionStrong"
+          variant={isLarge ? 'smallStrong' : 'captionStrong'}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
         >
@@ -48,9 +51,9 @@ export function PlayerScore({
         </AppText>
         <View style={styles.scoreRow}>
           <AppText
-            variant="heading"
+            variant={isLarge ? 'display' : 'heading'}
             maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-            style={[styles.score, { color }]}
+            style={[!isLarge && styles.compactScore, { color }]}
           >
             {score}
           </AppText>
@@ -74,7 +77,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  largeCard: { marginTop: spacing.md, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
   text: { flex: 1 },
   scoreRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  score: { lineHeight: 24 },
+  compactScore: { lineHeight: 24 },
 });

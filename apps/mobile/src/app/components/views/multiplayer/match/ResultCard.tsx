@@ -7,13 +7,18 @@ import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
 import type { MatchResult } from './describe-result';
 
 /** Lets the players see the last move before the card covers it. */
-const ENTRY_DELAY_MS = 600;
+const LAST_MOVE_DELAY_MS = 600;
 
-export function ResultCard({ icon, title, message, isWin }: MatchResult) {
+interface ResultCardProps extends MatchResult {
+  isGameFinished: boolean;
+}
+
+export function ResultCard({ icon, title, message, isWin, isGameFinished }: ResultCardProps) {
+  const delayMs = isGameFinished ? LAST_MOVE_DELAY_MS : 0;
   return (
     <View style={[StyleSheet.absoluteFill, styles.container]}>
       <Animated.View
-        entering={FadeIn.delay(ENTRY_DELAY_MS).duration(motion.transitionDurationMs)}
+        entering={FadeIn.delay(delayMs).duration(motion.transitionDurationMs)}
         style={styles.card}
       >
         <IconBadge icon={icon} size={56} tone={isWin ? 'warning' : 'default'} />

@@ -23,8 +23,8 @@ export function describeResult(state: MatchState, session: MatchSession): MatchR
     return {
       icon: Unplug,
       title: 'Opponent left',
-      message: 'Nobody wins or loses this one.',
-      hint: 'A game needs both phones open and close.',
+      message: 'Nobody wins or loses.',
+      hint: 'Switching apps or walking off ends a game.',
     };
   }
 

@@ -27,7 +27,7 @@ export function describeRound(
   if (phase !== 'wait') return describeScoredRound(round, session);
   return {
     headline: describeOwnTap(round, session.ownRole),
-    hint: `Waiting for ${getShortName(session.opponent)}…`,
+    hint: `Waiting for ${getShortName(session.opponent)} to tap.`,
   };
 }
 

@@ -54,8 +54,8 @@ function describeInvitation({ gameId, opponent, status }: SentInvitation) {
   const name = getShortName(opponent);
   const gameTitle = TWO_PLAYER_GAMES[gameId].title;
   const descriptions = {
-    connecting: { title: `Inviting ${name}…`, message: 'Keep your phones close together.' },
-    waiting: { title: `Waiting for ${name}…`, message: 'Your invitation is on their screen.' },
+    connecting: { title: `Inviting ${name}`, message: 'Keep your phones close together.' },
+    waiting: { title: `Waiting for ${name}`, message: 'They have your invitation.' },
     declined: { title: `${name} said not now`, message: 'Try someone else nearby.' },
     unanswered: {
       title: `${name} didn’t answer`,
