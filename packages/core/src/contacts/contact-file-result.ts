@@ -25,7 +25,6 @@ export const CONTACT_FILE_REFUSALS = {
   empty: 'This file has no contacts in it.',
   archive:
     'This is a workbook or a ZIP archive. Save the sheet as CSV, or unzip the archive, and choose that file.',
-  unsupportedEncoding: 'The text in this file can’t be read. Save it again as UTF-8.',
   unbalancedQuotes:
     'Too many rows have a misplaced quotation mark. Open the file in a spreadsheet and save it as CSV again.',
   unknownFormat:

@@ -12,14 +12,36 @@ describe('encodings', () => {
     ['UTF-8', Buffer.from(text)],
     ['UTF-8 with a byte order mark', Buffer.from(`\ufeff${text}`)],
     ['UTF-16LE', Buffer.from(`\ufeff${text}`, 'utf16le')],
-    ['UTF-16LE without a byte order mark', Buffer.from(text, 'utf16le')],
     ['UTF-16BE', Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
     ['Windows-1252', Buffer.from(text, 'latin1')],
   ])('reads %s', (_encoding, bytes) => {
     expect(getLastName(bytes)).toBe('Zoë Müller');
   });
 
-  it.each(['utf8', 'latin1', 'utf16le'] as const)(
+  it.each(['José García', 'Inês Araújo', 'Søren Ærø', 'Åsa Öberg', 'Niño Peña'])(
+    'reads %s from a one-row Windows-1252 file',
+    (name) => {
+      expect(getLastName(Buffer.from(`Name,Email\n${name},a@example.com`, 'latin1'))).toBe(name);
+    },
+  );
+
+  it('reads the characters that Windows-1252 adds to Latin-1', () => {
+    expect(getLastName(Buffer.from('Name,Email\n\x8aime O\x92Neill,a@example.com', 'latin1'))).toBe(
+      'Šime O’Neill',
+    );
+  });
+
+  it.each([0, 1, 2])(
+    'reads a long UTF-8 file with a non-ASCII header and %i bytes of padding',
+    (byteCount) => {
+      const rows = `${'山田'.repeat(20)},\n`.repeat(400);
+      expect(
+        getLastName(Buffer.from(`Prénom,Téléphone\n${'\n'.repeat(byteCount)}${rows}Zoë,\n`)),
+      ).toBe('Zoë');
+    },
+  );
+
+  it.each(['utf8', 'latin1'] as const)(
     'reads %s whose only accent is at the end of a long file',
     (encoding) => {
       const longText = `Name,Email\n${'Ivo Tarn,ivo@example.com\n'.repeat(5_000)}Zoë,\n`;

@@ -1,3 +1,5 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import isUtf8 from 'isutf8';
 import {
   createRefusal,
   MAX_CONTACT_FILE_BYTES,
@@ -5,7 +7,6 @@ import {
 } from './contact-file-result';
 import { findCsvHeader } from './csv/csv-header';
 import { parseCsvIncrementally } from './csv/parse-csv';
-import { decodeText } from './decode-text';
 import { runTaskToCompletion, scaleTaskProgress, type IncrementalTask } from './incremental-task';
 import { parseVCardsIncrementally } from './vcard/parse-vcards';
 
@@ -26,8 +27,7 @@ export function* parseContactFileIncrementally(
   if (bytes.length > MAX_CONTACT_FILE_BYTES) return createRefusal('tooLarge');
   if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) return createRefusal('archive');
 
-  const headText = runTaskToCompletion(decodeText(bytes.subarray(0, HEAD_BYTES)));
-  if (headText === undefined) return createRefusal('unsupportedEncoding');
+  const headText = decodeText(getHead(bytes));
   if (headText.trim() === '') return createRefusal('empty');
   yield 0;
 
@@ -37,14 +37,23 @@ export function* parseContactFileIncrementally(
   if (!csvHeader && vCardIndex === -1) return createRefusal('unknownFormat');
   yield 0;
 
-  const text =
-    bytes.length <= HEAD_BYTES
-      ? headText
-      : yield* scaleTaskProgress(decodeText(bytes), 0, DECODE_PROGRESS);
-  if (text === undefined) return createRefusal('unsupportedEncoding');
+  const text = decodeText(bytes);
   yield DECODE_PROGRESS;
 
   const task = csvHeader ? parseCsvIncrementally(text, csvHeader) : parseVCardsIncrementally(text);
   const result = yield* scaleTaskProgress(task, DECODE_PROGRESS, 1);
   return result.contacts.length + result.errors.length === 0 ? createRefusal('empty') : result;
+}
+
+/** A byte order mark, which UTF-16 files carry, overrides the named encoding. */
+function decodeText(bytes: Uint8Array): string {
+  return legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+}
+
+/** Ends before an ASCII byte, so that no UTF-8 sequence is cut. */
+function getHead(bytes: Uint8Array): Uint8Array {
+  if (bytes.length <= HEAD_BYTES) return bytes;
+  const head = bytes.subarray(0, HEAD_BYTES);
+  const endIndex = head.findLastIndex((byte) => byte < 0x80);
+  return head.subarray(0, endIndex);
 }
