@@ -140,11 +140,25 @@ describe('Odd Shape Duel', () => {
     await world.advance(COUNTDOWN_MS);
   });
 
-  it('is played to the same result on both phones', async () => {
+  async function playToEnd() {
     for (const phone of [ada, ben, ben, ada, ben, ben, ben, ben, ben]) {
       await pressAndDeliver(phone, findOddLabel(readShapeLabels(phone)));
       await world.advance(REVEAL_MS + COUNTDOWN_MS);
     }
+  }
+
+  it('starts again from round 1 after a rematch', async () => {
+    await playToEnd();
+    await pressAndDeliver(ada, 'Rematch');
+    await pressAndDeliver(ben, 'Accept rematch');
+    await world.advance(COUNTDOWN_MS);
+    await pressAndDeliver(ada, findOddLabel(readShapeLabels(ada)));
+    expect(ben.screen.getByText('Round 1 · first to 7')).toBeOnTheScreen();
+    expect(ben.screen.getByLabelText('Ada: 1')).toBeOnTheScreen();
+  });
+
+  it('is played to the same result on both phones', async () => {
+    await playToEnd();
     expect(ben.screen.getByText('You win!')).toBeOnTheScreen();
     expect(ada.screen.getByText('Ben wins')).toBeOnTheScreen();
     for (const { screen } of [ada, ben]) expect(screen.getByText('7 to 2')).toBeOnTheScreen();
