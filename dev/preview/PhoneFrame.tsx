@@ -7,6 +7,8 @@ import type { PreviewPhone } from './preview-host';
 const PHONE_CSS = `
   * { outline: none; scrollbar-width: none }
   div:has(+ input[role="switch"]) { background-color: white !important }
+  /* A covered screen keeps its layout, as on a phone. FlashList would otherwise measure empty rows. */
+  [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden }
 `;
 
 export function PhoneFrame({ phonePromise }: { phonePromise: Promise<PreviewPhone> }) {

@@ -1,3 +1,6 @@
+/** One instance, because `toLocaleString` builds a formatter on every call. */
+const COUNT_FORMAT = new Intl.NumberFormat('en-US');
+
 /** Counts Unicode code points, the unit of every user-facing length limit. */
 export function countCharacters(text: string): number {
   return Array.from(text).length;
@@ -9,7 +12,7 @@ export function countUtf8Bytes(text: string): number {
 
 /** `formatCount(1200, 'person', 'people')` returns "1,200 people". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Returns undefined for invalid JSON, so that the caller's schema rejects it like any bad value. */
