@@ -1,6 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../providers/ConfirmProvider';
+import { useConfirm, type ConfirmOptions } from '../providers/ConfirmProvider';
+
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard changes?',
+  message: 'What you entered hasn’t been saved.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+};
 
 /**
  * Asks before the back button, a swipe or any navigation removes a screen with unsaved input.
@@ -12,15 +20,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean): () => void {
   const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const canLeave =
-      isDisabledRef.current ||
-      (await requestConfirmation({
-        title: 'Discard changes?',
-        message: 'What you entered hasn’t been saved.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-        isDestructive: true,
-      }));
+    const canLeave = isDisabledRef.current || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canLeave) navigation.dispatch(data.action);
   });
 

@@ -20,3 +20,14 @@ export const textVariants = {
 export type TextVariant = keyof typeof textVariants;
 
 export const MAX_FONT_SCALE = 2;
+
+/** Headings start larger and so scale less, as in the system's own text styles. */
+export const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.4,
+  title: 1.5,
+  heading: 1.6,
+  subheading: 1.6,
+};
+
+/** For text that does not scroll, such as a header or footer, which would crowd out the content. */
+export const MAX_PINNED_FONT_SCALE = 1.3;

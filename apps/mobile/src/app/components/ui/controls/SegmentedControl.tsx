@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../../theme';
+import { colors, MAX_PINNED_FONT_SCALE, radii, sizes, spacing } from '../../../theme';
 import { PressableScale } from '../buttons/PressableScale';
 import { AppText } from '../elements/AppText';
 
@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
               variant="smallStrong"
               tone={isSelected ? 'onLight' : 'default'}
               isCentered
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
               {option.label}
             </AppText>

@@ -1,5 +1,12 @@
+import { createContext, useContext } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { colors, MAX_FONT_SCALE, textVariants, type TextVariant } from '../../../theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  MAX_HEADING_FONT_SCALES,
+  textVariants,
+  type TextVariant,
+} from '../../../theme';
 
 export const TONE_COLORS = {
   default: colors.text,
@@ -11,6 +18,9 @@ export const TONE_COLORS = {
 };
 
 export type TextTone = keyof typeof TONE_COLORS;
+
+/** Limits how far the system text size enlarges each <AppText> below the provider. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,9 +35,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         textVariants[variant],

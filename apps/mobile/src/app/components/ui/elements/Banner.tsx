@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { Button, type ButtonAction } from '../buttons/Button';
 import { AppText, TONE_COLORS } from './AppText';
@@ -33,12 +34,15 @@ export function Banner({
   action,
   secondaryAction,
 }: BannerProps) {
+  const isTextLarge = useIsTextLarge();
   const BannerIcon = icon ?? TONE_ICONS[tone];
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
-      <View>
-        <BannerIcon size={sizes.icon} color={TONE_COLORS[tone]} />
-      </View>
+      {!isTextLarge && (
+        <View>
+          <BannerIcon size={sizes.icon} color={TONE_COLORS[tone]} />
+        </View>
+      )}
       <View style={styles.content}>
         <AppText variant="smallStrong" tone={tone}>
           {title}

@@ -76,7 +76,7 @@ export function CameraScanner({ onScan, children }: CameraScannerProps) {
         <View style={styles.torch}>
           <IconButton
             icon={Flashlight}
-            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+            label={isTorchOn ? 'Turn flashlight off' : 'Turn flashlight on'}
             isActive={isTorchOn}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  torch: { position: 'absolute', alignSelf: 'center', bottom: spacing.md },
+  torch: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
 });

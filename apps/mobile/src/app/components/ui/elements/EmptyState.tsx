@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { colors, spacing } from '../../../theme';
-import { AppText } from './AppText';
+import { CenteredHeading, type CenteredHeadingProps } from './CenteredHeading';
 import type { Icon } from './icon';
 import { IconBadge } from './IconBadge';
 
-interface EmptyStateProps {
-  title: string;
-  message?: string;
+interface EmptyStateProps extends CenteredHeadingProps {
   icon?: Icon;
   /** Shows a spinner instead of the icon. */
   isLoading?: boolean;
@@ -17,23 +16,15 @@ interface EmptyStateProps {
 
 /** Fills the free space of a screen that is empty, loading or has failed. */
 export function EmptyState({ title, message, icon, isLoading, children }: EmptyStateProps) {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isTextLarge && styles.largeTextContainer]}>
       {isLoading ? (
         <ActivityIndicator size="large" color={colors.text} />
       ) : (
-        icon && <IconBadge icon={icon} size={72} />
+        icon && !isTextLarge && <IconBadge icon={icon} size={72} />
       )}
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="small" tone="muted" isCentered>
-            {message}
-          </AppText>
-        ) : null}
-      </View>
+      <CenteredHeading title={title} message={message} />
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>
   );
@@ -47,6 +38,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.lg,
   },
-  text: { alignSelf: 'stretch', gap: spacing.sm },
+  largeTextContainer: { paddingHorizontal: 0 },
   actions: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useContext, type ReactNode } from 'react';
 import { StyleSheet, View, type PressableProps } from 'react-native';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { PressableScale } from '../buttons/PressableScale';
 import { AppText } from './AppText';
@@ -14,13 +15,14 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   subtitle?: string;
+  /** Hidden at large text sizes. */
   icon?: Icon;
   /** Replaces `icon`: an <Avatar>, for example. */
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Marks a row that opens another screen. */
   hasChevron?: boolean;
-  /** Truncates the title and the subtitle. They wrap by default. */
+  /** Truncates the title and the subtitle. They wrap by default. Doubled at large text sizes. */
   maxLineCount?: number;
   isDestructive?: boolean;
   onPress?(): void;
@@ -42,17 +44,19 @@ export function ListRow({
   ...pressableProps
 }: ListRowProps) {
   const isInGroup = useContext(IsInRowGroupContext);
+  const isTextLarge = useIsTextLarge();
+  const lineCount = maxLineCount && isTextLarge ? 2 * maxLineCount : maxLineCount;
   const style = [styles.row, !isInGroup && styles.standalone];
   const tone = isDestructive ? 'error' : 'default';
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isTextLarge && <IconBadge icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" tone={tone} numberOfLines={maxLineCount}>
+        <AppText variant="bodyStrong" tone={tone} numberOfLines={lineCount}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" tone="muted" numberOfLines={maxLineCount}>
+          <AppText variant="small" tone="muted" numberOfLines={lineCount}>
             {subtitle}
           </AppText>
         ) : null}

@@ -11,6 +11,7 @@ import { GlassCard } from './GlassCard';
 import { IconBadge } from './IconBadge';
 
 const COMPACT_AVATAR_SIZE = 80;
+const MAX_FULL_SIZE_NAME_LENGTH = 24;
 
 interface ProfileCardProps {
   card: CardFields & Pick<Profile, 'photoUri'>;
@@ -24,6 +25,7 @@ interface ProfileCardProps {
 export function ProfileCard({ card, photoDataUri, isCompact, onEntryOpen }: ProfileCardProps) {
   const entries = getCardEntries(card);
   const avatarSize = isCompact ? COMPACT_AVATAR_SIZE : sizes.avatarLarge;
+  const isNameLong = card.displayName.length > MAX_FULL_SIZE_NAME_LENGTH;
   const subtitle = [card.headline, card.company].filter(Boolean).join(' · ');
 
   return (
@@ -33,7 +35,12 @@ export function ProfileCard({ card, photoDataUri, isCompact, onEntryOpen }: Prof
       </View>
       <GlassCard style={{ paddingTop: avatarSize / 2 + spacing.md }}>
         <View style={styles.heading}>
-          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered selectable>
+          <AppText
+            role="heading"
+            variant={isCompact || isNameLong ? 'heading' : 'title'}
+            isCentered
+            selectable
+          >
             {card.displayName}
           </AppText>
           {subtitle ? (

@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CardThemeContext, useCardTheme } from '../../../providers/contexts';
-import { sizes, spacing } from '../../../theme';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../theme';
+import { MaxFontScaleContext } from '../elements/AppText';
 import { GradientBackground } from './GradientBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
@@ -69,7 +70,7 @@ export function Screen({
                 onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
                 style={styles.footer}
               >
-                {footer}
+                <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>{footer}</MaxFontScaleContext>
               </View>
             </KeyboardStickyView>
           ) : null}

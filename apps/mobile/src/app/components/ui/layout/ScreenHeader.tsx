@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '../../../theme';
+import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../elements/AppText';
+
+/** What fits between two buttons in a 320-point window. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 13;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -23,12 +26,12 @@ export function ScreenHeader({
       <View style={styles.slot}>{headerLeft}</View>
       <AppText
         role={title ? 'heading' : undefined}
-        variant="title"
+        variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'subheading' : 'title'}
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
         minimumFontScale={0.7}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >
         {title}

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { spacing } from '../../../theme';
-import { AppText } from '../elements/AppText';
+import { CenteredHeading, type CenteredHeadingProps } from '../elements/CenteredHeading';
 import { Overlay } from './Overlay';
 import { OverlayPanel } from './OverlayPanel';
 
-interface DialogProps {
-  title: string;
-  message?: string;
+interface DialogProps extends CenteredHeadingProps {
   /** An <Avatar> or <IconBadge> above the title. */
   illustration?: ReactNode;
   onClose(): void;
@@ -17,18 +16,14 @@ interface DialogProps {
 
 /** Shown while mounted. For a two-button question, call `useConfirm`. */
 export function Dialog({ title, message, illustration, onClose, children }: DialogProps) {
+  const isTextLarge = useIsTextLarge();
   return (
     <Overlay alignment="center" onClose={onClose}>
-      <OverlayPanel contentStyle={styles.content}>
-        {illustration ? <View style={styles.illustration}>{illustration}</View> : null}
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        {message ? (
-          <AppText variant="small" tone="muted" isCentered>
-            {message}
-          </AppText>
+      <OverlayPanel contentStyle={[styles.content, isTextLarge && styles.largeTextContent]}>
+        {illustration && !isTextLarge ? (
+          <View style={styles.illustration}>{illustration}</View>
         ) : null}
+        <CenteredHeading title={title} message={message} />
         <View style={styles.controls}>{children}</View>
       </OverlayPanel>
     </Overlay>
@@ -37,6 +32,7 @@ export function Dialog({ title, message, illustration, onClose, children }: Dial
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, padding: spacing.xxl, paddingBottom: spacing.xl },
+  largeTextContent: { padding: spacing.lg },
   illustration: { alignItems: 'center', marginBottom: spacing.sm },
   controls: { gap: spacing.sm, marginTop: spacing.lg },
 });

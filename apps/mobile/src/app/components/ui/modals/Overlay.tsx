@@ -5,7 +5,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
-import { colors, motion, spacing } from '../../../theme';
+import { colors, MAX_FONT_SCALE, motion, spacing } from '../../../theme';
+import { MaxFontScaleContext } from '../elements/AppText';
 import { IsInRowGroupContext } from '../elements/RowGroup';
 
 interface OverlayProps {
@@ -34,7 +35,10 @@ export function Overlay({ alignment, onClose, children }: OverlayProps) {
           { justifyContent: alignment, marginTop: insets.top, marginBottom: insets.bottom },
         ]}
       >
-        <IsInRowGroupContext value={false}>{children}</IsInRowGroupContext>
+        {/* The overlay's owner may be in a row group or a footer. */}
+        <IsInRowGroupContext value={false}>
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
+        </IsInRowGroupContext>
       </Animated.View>
     </KeyboardAvoidingView>
   );

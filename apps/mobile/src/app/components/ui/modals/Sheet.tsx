@@ -19,7 +19,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
     <Overlay alignment="flex-end" onClose={onClose}>
       <OverlayPanel contentStyle={styles.content}>
         <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           <IconButton icon={X} label="Close" onPress={onClose} />

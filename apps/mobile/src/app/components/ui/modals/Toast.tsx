@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, motion, radii, sizes, spacing } from '../../../theme';
+import { colors, MAX_PINNED_FONT_SCALE, motion, radii, sizes, spacing } from '../../../theme';
 import { Button, type ButtonAction } from '../buttons/Button';
-import { AppText, TONE_COLORS } from '../elements/AppText';
+import { AppText, MaxFontScaleContext, TONE_COLORS } from '../elements/AppText';
 
 /** Keeps the header's buttons within reach while a toast is shown. */
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
@@ -16,6 +16,8 @@ export interface ToastOptions {
   tone?: 'success' | 'error';
   /** Replaces the icon: an <Avatar>, for example. */
   leading?: ReactNode;
+  /** Truncates a message that ends with a name, so that it covers no QR code. */
+  maxLineCount?: number;
   action?: ButtonAction;
 }
 
@@ -23,6 +25,7 @@ export function Toast({
   message,
   tone = 'success',
   leading,
+  maxLineCount,
   action,
   onDismiss,
 }: ToastOptions & { onDismiss(): void }) {
@@ -35,22 +38,27 @@ export function Toast({
   }
 
   return (
-    <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
-      <Animated.View entering={FadeInUp.duration(motion.transitionDurationMs)} style={styles.toast}>
-        <Pressable
-          role="alert"
-          accessibilityHint="Dismisses this message"
-          onPress={onDismiss}
-          style={styles.body}
+    <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+      <View style={[styles.container, { top: insets.top + HEADER_HEIGHT }]}>
+        <Animated.View
+          entering={FadeInUp.duration(motion.transitionDurationMs)}
+          style={styles.toast}
         >
-          <View>{leading ?? <ToneIcon size={sizes.icon} color={TONE_COLORS[tone]} />}</View>
-          <AppText variant="smallStrong" style={styles.message}>
-            {message}
-          </AppText>
-        </Pressable>
-        {action && <Button {...action} variant="secondary" onPress={handleActionPress} />}
-      </Animated.View>
-    </View>
+          <Pressable
+            role="alert"
+            accessibilityHint="Dismisses this message"
+            onPress={onDismiss}
+            style={styles.body}
+          >
+            <View>{leading ?? <ToneIcon size={sizes.icon} color={TONE_COLORS[tone]} />}</View>
+            <AppText variant="smallStrong" numberOfLines={maxLineCount} style={styles.message}>
+              {message}
+            </AppText>
+          </Pressable>
+          {action && <Button {...action} variant="secondary" onPress={handleActionPress} />}
+        </Animated.View>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useCardTheme } from '../../../providers/contexts';
 import { radii, sizes, spacing } from '../../../theme';
-import { AppText } from '../../ui/elements/AppText';
+import { CenteredHeading } from '../../ui/elements/CenteredHeading';
 import type { FeatureSummary } from './pro-features';
 
 export function PaywallHero({ icon: FeatureIcon, title, description }: FeatureSummary) {
@@ -11,12 +11,7 @@ export function PaywallHero({ icon: FeatureIcon, title, description }: FeatureSu
       <View aria-hidden style={[styles.icon, { backgroundColor: accent }]}>
         <FeatureIcon size={sizes.control / 2} color={base} />
       </View>
-      <AppText role="heading" variant="heading" isCentered>
-        {title}
-      </AppText>
-      <AppText variant="small" tone="muted" isCentered>
-        {description}
-      </AppText>
+      <CenteredHeading title={title} message={description} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { getYearlySavingsPercent, type PlanId, type SubscriptionPlan } from '@we
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { PressableScale } from '../../ui/buttons/PressableScale';
+import { RadioIndicator } from '../../ui/controls/RadioGroup';
 import { AppText } from '../../ui/elements/AppText';
 import { Badge } from '../../ui/elements/Badge';
 import { formatPlanPrice, formatPlanTitle } from './plan-text';
@@ -28,7 +29,7 @@ export function PlanPicker({ plans, selectedPlanId, isDisabled, onSelect }: Plan
             onPress={() => onSelect(plan.id)}
             style={[styles.plan, isSelected && styles.selectedPlan]}
           >
-            <View style={[styles.radio, isSelected && styles.selectedRadio]} />
+            <RadioIndicator isSelected={isSelected} />
             <View style={styles.content}>
               <View style={styles.text}>
                 <AppText variant="small" tone="muted">
@@ -60,14 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selectedPlan: { borderColor: colors.light },
-  radio: {
-    width: 24,
-    height: 24,
-    borderRadius: radii.pill,
-    borderWidth: 2,
-    borderColor: colors.textMuted,
-  },
-  selectedRadio: { borderWidth: 7, borderColor: colors.light },
   content: {
     flex: 1,
     flexDirection: 'row',

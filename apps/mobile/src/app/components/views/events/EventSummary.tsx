@@ -4,14 +4,11 @@ import { stopEvent } from '../../../../client/events/edit-event';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useConfirm } from '../../../providers/ConfirmProvider';
 import { useAccount } from '../../../providers/contexts';
-import { spacing } from '../../../theme';
+import { MAX_PINNED_FONT_SCALE, spacing } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
 import { AppText } from '../../ui/elements/AppText';
 import { describeEventTime } from './describe-event';
 import { useIsInRoom } from './use-room';
-
-/** The summary does not scroll, so larger text would leave no height for the list. */
-const MAX_FONT_SIZE_MULTIPLIER = 1.3;
 
 interface EventSummaryProps {
   event: EventRecord;
@@ -41,14 +38,14 @@ export function EventSummary({ event, status, nowMs }: EventSummaryProps) {
           role="heading"
           variant="subheading"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {event.name}
         </AppText>
         <AppText
           variant="small"
           tone={status === 'running' ? 'success' : 'muted'}
-          maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         >
           {describeEventTime(event, status, nowMs)}
         </AppText>

@@ -1,15 +1,15 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { NearbyPeer } from '../../../../client/nearby/advertiser-table';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { MAX_FONT_SCALE, sizes, spacing, textVariants } from '../../../theme';
 import { PeerBubble } from './PeerBubble';
 import { useLoopProgress } from './use-loop-progress';
 
 const DRIFT_PERIOD_MS = 9_000;
 const AVATAR_FRACTION = 0.68;
-const LARGE_FONT_SCALE = 1.4;
 /** The column of each cell in a row. The first is raised, so the nearest person is top centre. */
 const COLUMN_INDEXES = [1, 0, 2];
-const LARGE_FONT_COLUMN_INDEXES = [0, 1];
+const LARGE_TEXT_COLUMN_INDEXES = [0, 1];
 const STAGGER_FRACTION = 0.25;
 /** Room for the halo, and a gap that keeps a name nearer to its own bubble than to the next. */
 const CELL_PADDING = 36;
@@ -49,7 +49,7 @@ export function BubbleGrid({ cells, onPress, onLongPress }: BubbleGridProps) {
 
 function useGridLayout(cellCount: number) {
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const columnIndexes = fontScale >= LARGE_FONT_SCALE ? LARGE_FONT_COLUMN_INDEXES : COLUMN_INDEXES;
+  const columnIndexes = useIsTextLarge() ? LARGE_TEXT_COLUMN_INDEXES : COLUMN_INDEXES;
   const columnCount = columnIndexes.length;
   const width = (Math.min(windowWidth, sizes.maxContentWidth) - 2 * spacing.lg) / columnCount;
   const avatarSize = Math.round(width * AVATAR_FRACTION);

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useCardTheme } from '../../../providers/contexts';
 import { applyOpacity, colors, radii, sizes, spacing } from '../../../theme';
-import { AppText } from '../../ui/elements/AppText';
+import { CenteredHeading } from '../../ui/elements/CenteredHeading';
 import { useLoopProgress } from './use-loop-progress';
 
 const PULSE_PERIOD_MS = 4_800;
 const RING_PHASES = [0.1, 0.35, 0.6, 0.85];
-const MIN_SIZE = 132;
+const MIN_SIZE = 96;
 const MAX_SIZE = 300;
 const CENTER_FRACTION = 0.5;
 /** A ring starts behind the person, and fades out beyond the radar's own area. */
@@ -45,12 +45,7 @@ export function Radar({ title, message, isSearching, renderCenter }: RadarProps)
         )}
       </View>
       <View aria-live="polite" style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="small" tone="muted" isCentered>
-          {message}
-        </AppText>
+        <CenteredHeading title={title} message={message} />
       </View>
     </View>
   );
@@ -95,5 +90,5 @@ const styles = StyleSheet.create({
     borderColor: colors.borderFocused,
     pointerEvents: 'none',
   },
-  text: { gap: spacing.xs, maxWidth: 320 },
+  text: { maxWidth: 320 },
 });

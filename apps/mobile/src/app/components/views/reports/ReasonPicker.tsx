@@ -1,10 +1,5 @@
 import { REPORT_REASONS, type ReportReason } from '@wellmet/core';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { View } from 'react-native';
-import { colors } from '../../../theme';
-import { ListRow } from '../../ui/elements/ListRow';
-import { RowGroup } from '../../ui/elements/RowGroup';
+import { RadioGroup } from '../../ui/controls/RadioGroup';
 import { FieldFrame } from '../../ui/inputs/FieldFrame';
 
 const REASON_LABELS: Record<ReportReason, string> = {
@@ -13,6 +8,7 @@ const REASON_LABELS: Record<ReportReason, string> = {
   fake: 'Fake profile',
   other: 'Something else',
 };
+const REASON_OPTIONS = REPORT_REASONS.map((value) => ({ value, title: REASON_LABELS[value] }));
 
 interface ReasonPickerProps {
   selectedReason: ReportReason | undefined;
@@ -23,26 +19,12 @@ interface ReasonPickerProps {
 export function ReasonPicker({ selectedReason, error, onSelect }: ReasonPickerProps) {
   return (
     <FieldFrame label="Reason" error={error}>
-      <View role="radiogroup" aria-label="Reason">
-        <RowGroup>
-          {REPORT_REASONS.map((reason) => (
-            <ListRow
-              key={reason}
-              role="radio"
-              aria-checked={reason === selectedReason}
-              title={REASON_LABELS[reason]}
-              trailing={
-                reason === selectedReason ? (
-                  <CircleCheck color={colors.text} />
-                ) : (
-                  <Circle color={error ? colors.textError : colors.textMuted} />
-                )
-              }
-              onPress={() => onSelect(reason)}
-            />
-          ))}
-        </RowGroup>
-      </View>
+      <RadioGroup
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={selectedReason}
+        onChange={onSelect}
+      />
     </FieldFrame>
   );
 }

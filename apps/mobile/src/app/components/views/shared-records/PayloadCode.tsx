@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { AppText } from '../../ui/elements/AppText';
+import { CenteredHeading } from '../../ui/elements/CenteredHeading';
 import { QrCode } from '../../ui/elements/QrCode';
 
 interface PayloadCodeProps {
@@ -20,14 +20,7 @@ export function PayloadCode({ payload, title, instruction }: PayloadCodeProps) {
   return (
     <View style={styles.panel}>
       <QrCode codes={codes} accessibilityLabel={`QR code: ${title}`} />
-      <View>
-        <AppText role="heading" variant="subheading" isCentered>
-          {title}
-        </AppText>
-        <AppText variant="small" tone="muted" isCentered>
-          {instruction}
-        </AppText>
-      </View>
+      <CenteredHeading title={title} message={instruction} />
     </View>
   );
 }
