@@ -22,7 +22,7 @@ describe('Scanner', () => {
     const ada = await openScanner();
     await ada.scanText(INVITE_LINK);
     expect(await ada.readRecords('connections')).toEqual([]);
-    await ada.fill('Note', 'Glacier talk');
+    await ada.fill('Notes', 'Glacier talk');
     await ada.press('Save connection');
     expect(await ada.readRecords('connections')).toMatchObject([
       { cardSnapshot: SHORT_CARD, notes: 'Glacier talk', creationSource: 'scan' },
@@ -57,7 +57,7 @@ describe('Scanner', () => {
   it('adds new details and a meetup to a duplicate', async () => {
     const ada = await openScanner(SAVED_IVO);
     await ada.scanText(formatCardVCard(SHORT_CARD));
-    await ada.fill('Note', 'Second coffee');
+    await ada.fill('Notes', 'Second coffee');
     await ada.press('Update connection');
     expect(await ada.readRecords('connections')).toMatchObject([
       { cardSnapshot: { displayName: 'Ivo', phones: ['+1 415 555 0132'] } },

@@ -63,11 +63,19 @@ describe('Add who you met', () => {
     const { ivo } = await openMyQr('Invite');
     await ivo.press('Add who you met');
     await ivo.fill('Name', 'Mei Chen');
-    await ivo.fill('Note', 'Robotics stand');
+    await ivo.fill('Notes', 'Robotics stand');
     await ivo.press('Save connection');
     expect(await ivo.readRecords('connections')).toMatchObject([
       { cardSnapshot: { displayName: 'Mei Chen' }, notes: 'Robotics stand' },
     ]);
+  });
+
+  it('confirms the save in at most two lines, which leave the code uncovered', async () => {
+    const { ivo } = await openMyQr('Invite');
+    await ivo.press('Add who you met');
+    await ivo.fill('Name', 'Mei Chen');
+    await ivo.press('Save connection');
+    expect(ivo.screen.getByText('You met Mei Chen')).toHaveProp('numberOfLines', 2);
   });
 
   it('keeps the input when the save fails', async () => {

@@ -4,16 +4,19 @@ import { useNowMs } from '../../../hooks/use-now-ms';
 import { useAccount } from '../../../providers/contexts';
 import { SwitchRow } from '../../ui/controls/SwitchRow';
 import { AppText } from '../../ui/elements/AppText';
+import { RowGroup } from '../../ui/elements/RowGroup';
 import { useDiscoverable } from './use-discoverable';
 
 export function DiscoverableRow() {
   const { isOn, turnOn, turnOff } = useDiscoverable();
   return (
-    <SwitchRow title="Discoverable" isOn={isOn} onChange={() => (isOn ? turnOff() : turnOn())}>
-      <AppText variant="small" tone="muted">
-        {isOn ? <ActiveStatus /> : 'When on, people nearby see your name and photo.'}
-      </AppText>
-    </SwitchRow>
+    <RowGroup>
+      <SwitchRow title="Discoverable" isOn={isOn} onChange={() => (isOn ? turnOff() : turnOn())}>
+        <AppText variant="caption" tone="muted">
+          {isOn ? <ActiveStatus /> : 'When on, people nearby see your name and photo.'}
+        </AppText>
+      </SwitchRow>
+    </RowGroup>
   );
 }
 
@@ -23,7 +26,7 @@ function ActiveStatus() {
   const isVisible = advertising === 'starting' || advertising === 'active';
   return (
     <>
-      <AppText variant="smallStrong">{minuteCount} min left.</AppText>{' '}
+      <AppText variant="captionStrong">{minuteCount} min left.</AppText>{' '}
       {isVisible
         ? 'People nearby see your name and photo.'
         : 'People nearby can’t see you right now.'}

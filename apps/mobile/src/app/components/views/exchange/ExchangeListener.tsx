@@ -39,6 +39,7 @@ export function ExchangeListener() {
       showToast({
         leading: <ConnectionAvatar connectionId={connectionId} />,
         message: `You met ${card.displayName}${outcome === 'metAgain' ? ' again' : ''}`,
+        maxLineCount: 2,
         action: { label: 'View', onPress },
       });
     } else {

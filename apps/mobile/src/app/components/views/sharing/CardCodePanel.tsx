@@ -1,6 +1,9 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../../hooks/use-is-online';
 import { spacing } from '../../../theme';
+import { Button } from '../../ui/buttons/Button';
 import { AppText } from '../../ui/elements/AppText';
 import { QrCode } from '../../ui/elements/QrCode';
 import { CardCodeNotes } from './CardCodeNotes';
@@ -19,8 +22,14 @@ const MODE_TEXTS = {
   },
 };
 
+interface CardCodePanelProps {
+  mode: CardCodeMode;
+  onShowContactCode(): void;
+}
+
 /** A code for a person without the app. */
-export function CardCodePanel({ mode }: { mode: CardCodeMode }) {
+export function CardCodePanel({ mode, onShowContactCode }: CardCodePanelProps) {
+  const isOnline = useIsOnline();
   const code = useCardCode(mode);
   const [isChoosingFields, setIsChoosingFields] = useState(false);
   const { codeLabel, caption } = MODE_TEXTS[mode];
@@ -29,6 +38,14 @@ export function CardCodePanel({ mode }: { mode: CardCodeMode }) {
     <>
       <View style={styles.code}>
         <QrCode codes={[code.text]} accessibilityLabel={codeLabel} />
+        {mode === 'invite' && !isOnline && (
+          <Button
+            variant="secondary"
+            icon={WifiOff}
+            label="No signal? Use Contact"
+            onPress={onShowContactCode}
+          />
+        )}
         <CardCodeNotes code={code} />
       </View>
       <SharedFieldsRow

@@ -24,9 +24,9 @@ export function MetPersonNoteField(props: FieldProps) {
     <FormTextField
       {...props}
       name="notes"
-      label="Note"
+      label="Notes"
       placeholder="What did you talk about?"
-      hint="Only you can see this."
+      hint="Only you see this."
       multiline
     />
   );

@@ -22,7 +22,7 @@ export function MetPersonScreen({ navigation }: ScreenProps<'MetPerson'>) {
     await saveMetPerson(account, form);
     disableDiscardGuard();
     navigation.goBack();
-    showToast({ message: `${form.displayName} is in your connections.` });
+    showToast({ message: `You met ${form.displayName}`, maxLineCount: 2 });
   });
 
   return (

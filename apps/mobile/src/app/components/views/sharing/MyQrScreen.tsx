@@ -2,9 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { LAST_QR_MODE, type QrMode } from '../../../../client/sharing/sharing-preferences';
-import { useIsOnline } from '../../../hooks/use-is-online';
 import { useLocalValue } from '../../../hooks/use-records';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
@@ -29,7 +27,6 @@ function KeepAwake() {
 export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
   const isFocused = useIsFocused();
   const { localValues } = useAccount();
-  const isOnline = useIsOnline();
   const lastMode = useLocalValue(LAST_QR_MODE);
   const mode = route.params?.mode ?? lastMode;
 
@@ -61,18 +58,10 @@ export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
     >
       {isFocused && <KeepAwake />}
       <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={selectMode} />
-      {mode === 'invite' && !isOnline && (
-        <Button
-          variant="secondary"
-          icon={WifiOff}
-          label="No signal? Use Contact"
-          onPress={() => selectMode('vcard')}
-        />
-      )}
       {mode === 'exchange' ? (
         <ExchangeCodePanel onShowContactCode={() => selectMode('vcard')} />
       ) : (
-        <CardCodePanel mode={mode} />
+        <CardCodePanel mode={mode} onShowContactCode={() => selectMode('vcard')} />
       )}
     </Screen>
   );

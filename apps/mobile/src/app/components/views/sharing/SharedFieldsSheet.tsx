@@ -45,6 +45,7 @@ export function SharedFieldsSheet({ omittedFields = [], onClose }: SharedFieldsS
               key={field.key}
               title={field.label}
               subtitle={field.kind === 'photo' ? 'Only in the contact file' : field.text}
+              maxLineCount={2}
               isOn={isFieldChosen(field, choices)}
               onChange={(isOn) => chooseField(field.key, isOn)}
             >
