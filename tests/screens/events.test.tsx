@@ -37,6 +37,13 @@ describe('the event editor', () => {
     expect(visibilities).toEqual([false, true, true, false]);
   });
 
+  it('leads from a started event to Home in one tap', async () => {
+    const { ada } = await openEditor();
+    await ada.press('Start event');
+    await ada.press('Find people nearby');
+    expect(ada.screen.getByRole('heading', { name: 'Nearby' })).toBeOnTheScreen();
+  });
+
   it('shows no error when a later start moves the end', async () => {
     const { ada } = await openEditor();
     await ada.press(/^Start date/);

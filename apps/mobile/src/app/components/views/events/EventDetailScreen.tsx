@@ -1,8 +1,6 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useRecord } from '../../../hooks/use-records';
 import type { ScreenProps } from '../../../navigation/route-params';
-import { EmptyState } from '../../ui/elements/EmptyState';
-import { Screen } from '../../ui/layout/Screen';
+import { DeletedRecordScreen } from '../shared-records/DeletedRecordScreen';
 import { EventDetail } from './EventDetail';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
@@ -11,12 +9,9 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
   if (event) return <EventDetail key={eventId} event={event} initialTab={tab} />;
 
   return (
-    <Screen title="Event">
-      <EmptyState
-        icon={CalendarX}
-        title="This event was deleted"
-        message="The people you met are still in Connections."
-      />
-    </Screen>
+    <DeletedRecordScreen
+      title="This event was deleted"
+      message="The people you met are still in Connections."
+    />
   );
 }

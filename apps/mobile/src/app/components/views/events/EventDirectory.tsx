@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Connection, EventRecord } from '@wellmet/core';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Share from 'lucide-react-native/icons/share';
@@ -6,6 +6,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
+import { Button } from '../../ui/buttons/Button';
 import { Chip, ChipGroup } from '../../ui/controls/Chip';
 import { EmptyState } from '../../ui/elements/EmptyState';
 import { SearchField } from '../../ui/inputs/SearchField';
@@ -40,6 +41,10 @@ export function EventDirectory({
     navigation.navigate('ConnectionDetail', { connectionId: id });
   }
 
+  function openHome() {
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
+  }
+
   function exportEvent() {
     const connectionIds = connections.map(({ id }) => id);
     navigation.navigate('Export', { connectionIds, selectionName: event.name });
@@ -53,7 +58,9 @@ export function EventDirectory({
           icon={UsersRound}
           title={hasEnded ? 'No one in this directory' : 'No one met yet'}
           message="People you swap cards with, scan or add during the event are listed here. Only you can see them."
-        />
+        >
+          {!hasEnded && <Button label="Find people nearby" onPress={openHome} />}
+        </EmptyState>
       </ScrollView>
     );
   }

@@ -10,7 +10,7 @@ export function useLeaveRoom(): () => Promise<void> {
     await setJoinedRoom(account, undefined);
     const hasLeft = await account.liveRoom.leaveRoom();
     showToast({
-      message: hasLeft ? 'You left the room' : 'You’ll leave the room once you’re back online.',
+      message: hasLeft ? 'You left the room' : 'You’ll leave the room once you’re back online',
     });
   }).run;
 }
