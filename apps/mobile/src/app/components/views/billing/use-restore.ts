@@ -17,7 +17,7 @@ export function useRestore() {
     }
     showToast(
       proAccess.store.getState().isPro
-        ? { message: 'Your Pro subscription is restored.' }
+        ? { message: 'Your Pro subscription is restored' }
         : { message: 'There’s no active subscription to restore.', tone: 'error' },
     );
   }, BILLING_ERROR_MESSAGES);

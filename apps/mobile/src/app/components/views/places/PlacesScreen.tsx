@@ -87,7 +87,7 @@ export function PlacesScreen({ route }: { route: RouteProp<TabParams, 'Places'> 
       headerRight={
         <IconButton
           icon={ScanLine}
-          label="Scan a place"
+          label="Scan a code"
           onPress={() => navigation.navigate('Scanner')}
         />
       }

@@ -53,7 +53,7 @@ export function SharePlaceScreen({ navigation, route }: ScreenProps<'SharePlace'
         name="message"
         label="Message (optional)"
         placeholder="Why should they go?"
-        hint="They get the place, its position, your name and this message. Your private note stays with you."
+        hint="They get the place, its location, your name and this message. Your private note stays with you."
         multiline
       />
     </Screen>

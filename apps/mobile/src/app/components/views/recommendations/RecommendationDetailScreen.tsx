@@ -46,7 +46,6 @@ export function RecommendationDetailScreen({
     );
   }
   const { direction, reason, subjectUserId, subjectCard = subject?.cardSnapshot } = recommendation;
-  const title = direction === 'sent' ? 'Sent to' : 'For you';
   const payload = getSentPayload(account, recommendation, target);
   const codeButton = payload && (
     <Button
@@ -59,7 +58,7 @@ export function RecommendationDetailScreen({
   );
 
   return (
-    <Screen title={title} themeId={subjectCard?.themeId} footer={codeButton}>
+    <Screen title="Recommendation" themeId={subjectCard?.themeId} footer={codeButton}>
       <RecommendationContent
         direction={direction}
         reason={reason}

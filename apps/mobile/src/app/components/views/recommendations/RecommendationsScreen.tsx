@@ -46,7 +46,7 @@ export function RecommendationsScreen({ navigation }: ScreenProps<'Recommendatio
 
   return (
     <Screen
-      title="Vouched for"
+      title="Recommendations"
       isScrollable={rows.length === 0}
       footer={
         <Button

@@ -43,7 +43,7 @@ export function ScannedRecommendationScreen({
     : { label: 'Keep recommendation', onPress: keepRecommendation.run };
   return (
     <Screen
-      title="For you"
+      title="Recommendation"
       themeId={payload.subjectCard.themeId}
       footer={<Button {...action} isLoading={keepRecommendation.isRunning} />}
     >
