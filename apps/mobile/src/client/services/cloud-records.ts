@@ -27,7 +27,7 @@ export interface RecordWrite extends Pick<CloudRecord, 'key' | 'json' | 'revisio
 
 export interface ChangePage {
   records: CloudRecord[];
-  /** The position after `records`, in server time. Opaque to the caller. */
+  /** Continues after `records`. Opaque to the caller. */
   cursor?: string;
   hasMore: boolean;
 }
@@ -46,7 +46,7 @@ export interface CloudCard {
 export interface CloudRecords {
   /** Null when the user has no cloud copy. */
   fetchEpoch(userId: string): Promise<string | null>;
-  /** The records after `cursor` whose last write came from another phone, oldest first. */
+  /** The records after `cursor` whose last write came from another phone. */
   fetchChanges(target: SyncTarget, cursor: string | undefined): Promise<ChangePage>;
   /** Omits the keys that do not exist. */
   fetchRecords(userId: string, keys: readonly string[]): Promise<CloudRecord[]>;
