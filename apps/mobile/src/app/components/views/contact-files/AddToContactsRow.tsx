@@ -26,7 +26,7 @@ export function AddToContactsRow({ connection }: { connection: Connection }) {
     const outcome = await addToDeviceContacts(account, connection);
     if (outcome !== 'permissionBlocked') return showToast(OUTCOME_TOASTS[outcome]);
     const shouldOpenSettings = await requestConfirmation({
-      title: 'Access is off',
+      title: 'Contacts access is off',
       message: 'To add this person, allow Contacts in Settings. Your contacts stay on your phone.',
       confirmLabel: 'Open Settings',
       cancelLabel: 'Not now',

@@ -1,6 +1,4 @@
 import { formatCount, sortConnections, type ContactFileFormat } from '@wellmet/core';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ContactRound from 'lucide-react-native/icons/contact-round';
 import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
@@ -11,19 +9,17 @@ import { exportConnections } from '../../../../client/contact-files/export-conne
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
-import { colors } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
+import { RadioGroup } from '../../ui/controls/RadioGroup';
 import { AppText } from '../../ui/elements/AppText';
 import { Banner } from '../../ui/elements/Banner';
 import { EmptyState } from '../../ui/elements/EmptyState';
-import { ListRow } from '../../ui/elements/ListRow';
-import { RowGroup } from '../../ui/elements/RowGroup';
 import { Screen } from '../../ui/layout/Screen';
 import { useVisibleConnections } from '../connections/use-visible-connections';
 
 const FORMAT_OPTIONS = [
-  { format: 'csv', icon: Table, title: 'CSV', subtitle: 'For spreadsheets' },
-  { format: 'vcard', icon: ContactRound, title: 'vCard', subtitle: 'For contacts apps' },
+  { value: 'csv', icon: Table, title: 'CSV', subtitle: 'For spreadsheets' },
+  { value: 'vcard', icon: ContactRound, title: 'vCard', subtitle: 'For contacts apps' },
 ] as const;
 const ERROR_MESSAGES = {
   default: 'The file couldn’t be shared. Free up some space on your phone and try again.',
@@ -77,25 +73,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
       <AppText tone="muted" isCentered>
         {connectionIds ? selectionText : 'All your connections'}, in one file.
       </AppText>
-      <RowGroup>
-        {FORMAT_OPTIONS.map(({ format: optionFormat, ...row }) => (
-          <ListRow
-            key={optionFormat}
-            {...row}
-            role="radio"
-            aria-label={row.title}
-            aria-checked={optionFormat === format}
-            trailing={
-              optionFormat === format ? (
-                <CircleCheck color={colors.text} />
-              ) : (
-                <Circle color={colors.textMuted} />
-              )
-            }
-            onPress={() => setFormat(optionFormat)}
-          />
-        ))}
-      </RowGroup>
+      <RadioGroup label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
       <Banner
         tone="warning"
         icon={Lock}

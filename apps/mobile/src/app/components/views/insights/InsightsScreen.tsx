@@ -44,7 +44,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
   const muteConnection = useAsyncAction(async (connection: Connection) => {
     await setFollowUpMuted(account, connection.id, true);
     showToast({
-      message: `Muted ${connection.cardSnapshot.displayName}.`,
+      message: `Muted ${connection.cardSnapshot.displayName}`,
       action: { label: 'Undo', onPress: () => unmuteConnection.run(connection) },
     });
   });

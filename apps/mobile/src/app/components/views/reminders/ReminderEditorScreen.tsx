@@ -59,10 +59,10 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
     editedReminder && !isNewSeries ? getSeriesStartMs(editedReminder) : dueTime.field.value;
 
   function describeResult({ dueAt }: ReminderFields): string {
-    if (reminderId) return 'Reminder updated.';
+    if (reminderId) return 'Reminder updated';
     const subject =
       connections.length === 1 ? 'Reminder' : formatCount(connections.length, 'reminder');
-    return `${subject} set for ${formatReminderTime(Date.parse(dueAt), clock.getNowMs())}.`;
+    return `${subject} set for ${formatReminderTime(Date.parse(dueAt), clock.getNowMs())}`;
   }
 
   const saveForm = useAsyncAction(

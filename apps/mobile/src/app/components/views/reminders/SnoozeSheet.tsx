@@ -26,7 +26,7 @@ export function SnoozeSheet({ reminderId, onClose }: { reminderId: string; onClo
   const applySnooze = useAsyncAction(async (preset: ReminderPreset) => {
     const untilMs = getReminderPresetMs(preset, nowMs);
     await snoozeReminder(account, reminderId, untilMs);
-    showToast({ message: `Snoozed until ${formatReminderTime(untilMs, nowMs)}.` });
+    showToast({ message: `Snoozed until ${formatReminderTime(untilMs, nowMs)}` });
     onClose();
   });
 

@@ -25,7 +25,7 @@ export function useCompleteReminder(): (reminder: Reminder) => Promise<void> {
       message:
         updated?.state === 'scheduled'
           ? `Done. The next one is ${formatReminderTime(Date.parse(updated.dueAt), nowMs)}.`
-          : 'Reminder done.',
+          : 'Reminder done',
       action: { label: 'Undo', onPress: () => undoAction.run(completion) },
     });
   }).run;
