@@ -4,12 +4,15 @@ import {
   createSampleConnections,
 } from '@wellmet/dev/sample-data/sample-connections';
 import { buildReminder } from '@wellmet/dev/sample-data/sample-reminders';
+import { deleteCloudCopy } from '@wellmet/functions/src/sync/cloud-copy';
 import { blockUser, unblockUser } from '@wellmet/mobile/src/client/blocking/block-user';
 import { deleteConnections } from '@wellmet/mobile/src/client/connections/delete-connections';
 import { logMeetup } from '@wellmet/mobile/src/client/connections/log-meetup';
 import { saveConnectionPhoto } from '@wellmet/mobile/src/client/exchange/connection-photo';
 import { getOrCreateIdentity } from '@wellmet/mobile/src/client/exchange/own-identity';
 import { getOwnProfile, saveOwnProfile } from '@wellmet/mobile/src/client/profile/own-profile';
+import { callAccountFunction } from '@wellmet/mobile/src/client/sync/call-account-function';
+import { getSyncState } from '@wellmet/mobile/src/client/sync/sync-state';
 import { getFirestore } from 'firebase-admin/firestore';
 import { describe, expect, it, vi } from 'vitest';
 import {
@@ -101,6 +104,38 @@ describe('the cloud copy', () => {
     expect(records).toMatchObject([{ key: `connections.${BEN_ID}` }]);
   });
 
+  it('returns a third phone’s write that committed after one with a later updatedAt', async () => {
+    const { first, second } = await startSyncedPhones();
+    const records = getFirestore().collection(`users/${first.userId}/records`);
+    const fetchedDocument = (await records.doc(`connections.${BEN_ID}`).get()).data();
+    await records.doc('connections.cleo').set({
+      ...fetchedDocument,
+      json: JSON.stringify(buildConnection('Cleo')),
+      deviceId: 'third',
+      updatedAt: new Date(fetchedDocument.updatedAt.toMillis() - 1),
+    });
+    await syncPhones(second);
+    expect(second.account.records.connections.get('cleo')).toBeDefined();
+  });
+
+  it('returns the writes of new phones whose deviceId sorts before, between or after known ones', async () => {
+    const { account, services, userId } = await startEmulatorAccount();
+    const { cloudRecords } = services;
+    const { epoch } = await callAccountFunction(account, 'createCloudCopy');
+    const getTarget = (deviceId) => ({ userId, epoch, deviceId });
+    async function writeRecords(deviceIds, keyPrefix) {
+      for (const deviceId of deviceIds) {
+        const write = { key: keyPrefix + deviceId, json: '{}', revision: 1, writeId: 'write' };
+        await cloudRecords.writeRecords(getTarget(deviceId), [write]);
+      }
+    }
+    await writeRecords(['b', 'd'], 'old.');
+    const { cursor } = await cloudRecords.fetchChanges(getTarget('d'), undefined);
+    await writeRecords(['a', 'b', 'c', 'd', 'e'], 'new.');
+    const { records } = await cloudRecords.fetchChanges(getTarget('d'), cursor);
+    expect(records.map(({ key }) => key)).toEqual(['new.a', 'new.b', 'new.c', 'new.e']);
+  });
+
   it('is removed completely, and the second phone does not bring it back', async () => {
     const { first, second } = await startSyncedPhones();
     await simulateFullDay(first);
@@ -109,13 +144,31 @@ describe('the cloud copy', () => {
     await simulateFullDay(second);
     expect(await findPathsWithText(first.userId)).toEqual([]);
   });
+});
 
-  it('starts empty after a removal that crashed halfway', async () => {
-    const ada = await startEmulatorAccount();
-    await getFirestore().doc(`users/${ada.userId}`).set({ epoch: null });
-    await getFirestore().doc(`users/${ada.userId}/cardReaders/ben`).set({ epoch: 'earlier' });
-    await enableSync(ada);
-    expect(await findPathsWithText(ada.userId)).toEqual([`users/${ada.userId}`]);
+describe('after a removal that failed halfway', () => {
+  async function interruptRemoval() {
+    const { first } = await startSyncedPhones();
+    vi.spyOn(getFirestore(), 'recursiveDelete').mockRejectedValueOnce(new Error('timeout'));
+    await expect(deleteCloudCopy(first.userId)).rejects.toThrow('timeout');
+    return first;
+  }
+
+  it('the copy is still found, so that the user can remove it again', async () => {
+    const { services, userId } = await interruptRemoval();
+    expect(await services.cloudRecords.fetchEpoch(userId)).not.toBeNull();
+  });
+
+  it('a phone turns sync off', async () => {
+    const phone = await interruptRemoval();
+    await syncPhones(phone);
+    expect(getSyncState(phone.account).isEnabled).toBe(false);
+  });
+
+  it('turning on sync starts an empty copy', async () => {
+    const { loginId, userId } = await interruptRemoval();
+    await enableSync(await startEmulatorAccount(undefined, loginId));
+    expect(await findPathsWithText(userId)).toEqual([`users/${userId}`]);
   });
 });
 
