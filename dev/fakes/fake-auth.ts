@@ -29,6 +29,7 @@ export interface FakeAuth extends Auth {
 export function createFakeAuth(network: FakeNetwork): FakeAuth {
   const changes = createEmitter<string | null>();
   let currentUserId: string | null = null;
+  let isAppleCredential = false;
 
   function setUserId(userId: string | null) {
     currentUserId = userId;
@@ -38,14 +39,17 @@ export function createFakeAuth(network: FakeNetwork): FakeAuth {
   const auth: FakeAuth = {
     isRefusing: false,
     getUserId: () => currentUserId,
-    async signIn({ idToken }) {
+    async signIn({ idToken, provider }) {
       await network.sendRequest();
       if (auth.isRefusing) throw new CodedError('refused', 'isRefusing is true');
       const userId: string = JSON.parse(idToken).sub;
+      isAppleCredential = provider === 'apple';
       setUserId(userId);
       return { userId };
     },
     signOut: async () => setUserId(null),
+    isAppleUser: () => currentUserId !== null && isAppleCredential,
+    revokeAppleToken: () => network.sendRequest(),
     onUserChange(listener) {
       listener(currentUserId);
       return changes.subscribe(listener);

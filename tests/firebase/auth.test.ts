@@ -1,6 +1,6 @@
 import { authenticateUser } from '@wellmet/mobile/src/client/session/authenticate-user';
 import { getAuth } from 'firebase-admin/auth';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createEmulatorPhone } from './support/emulator-phone';
 
 it.each([
@@ -27,4 +27,33 @@ it('rejects a disabled account with the code refused', async () => {
   await getAuth().updateUser(userId, { disabled: true });
 
   await expect(authenticateUser(services, 'google')).rejects.toMatchObject({ code: 'refused' });
+});
+
+it.each([
+  ['apple', true],
+  ['google', false],
+])('after a sign-in with %s, isAppleUser returns %s', async (provider, expected) => {
+  const { services } = createEmulatorPhone();
+  await authenticateUser(services, provider);
+
+  expect(services.auth.isAppleUser()).toBe(expected);
+});
+
+// A stub receives the request, because only Apple can issue an authorization code.
+it('sends the authorization code and the ID token to accounts:revokeToken', async () => {
+  const { services, firebase } = createEmulatorPhone();
+  await authenticateUser(services, 'apple');
+  const fetchStub = vi.spyOn(globalThis, 'fetch').mockResolvedValue(Response.json({}));
+  onTestFinished(() => fetchStub.mockRestore());
+
+  await services.auth.revokeAppleToken('code');
+
+  const [url, { body }] = fetchStub.mock.lastCall;
+  expect(url).toContain('/v2/accounts:revokeToken?key=emulator');
+  expect(JSON.parse(body)).toEqual({
+    providerId: 'apple.com',
+    tokenType: 'CODE',
+    token: 'code',
+    idToken: await firebase.auth.currentUser.getIdToken(),
+  });
 });

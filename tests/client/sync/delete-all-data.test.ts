@@ -2,6 +2,7 @@ import { CodedError, DAY_MS } from '@wellmet/core';
 import { buildReminder } from '@wellmet/dev/sample-data/sample-reminders';
 import { seedAccount } from '@wellmet/dev/sample-data/seed-account';
 import { deleteAllData } from '@wellmet/mobile/src/client/account-deletion/delete-all-data';
+import { authenticateUser } from '@wellmet/mobile/src/client/session/authenticate-user';
 import { createSession } from '@wellmet/mobile/src/client/session/session';
 import { describe, expect, it, vi } from 'vitest';
 import { createNamedPhone } from '../../support/phone-options';
@@ -57,7 +58,7 @@ describe('when the server confirms', () => {
     expect(listPhoneData(fakes).keys).toEqual(['accounts/adam/formatVersion']);
   });
 
-  it('spares an account that was opened during the request', async () => {
+  it('keeps an account that was opened during the request', async () => {
     const { world, fakes, session, account } = await startSession();
     fakes.platformSignIn.login = { id: 'cleo', displayName: 'Cleo' };
     world.server.functionHandlers.set('deleteAccount', () => session.signIn('google'));
@@ -108,7 +109,7 @@ describe('when the server confirms', () => {
 });
 
 describe('when the server does not confirm', () => {
-  it('gives up on a hanging network after 15 s', async () => {
+  it('rejects with unreachable after 15 s on a hanging network', async () => {
     const { world, fakes, session, account } = await startSession();
     fakes.networkStatus.setMode('hanging');
     const errorCode = deleteAllData(account, session).catch(({ code }) => code);
@@ -124,5 +125,59 @@ describe('when the server does not confirm', () => {
     await expect(deleteAllData(account, session)).rejects.toMatchObject({ code: 'unavailable' });
     await session.reload();
     expect(getBen(session.store.getState())).toEqual(buildBen());
+  });
+});
+
+describe('the Sign in with Apple token', () => {
+  const CREDENTIAL = { provider: 'apple', idToken: 'token', authorizationCode: 'code' };
+  const rejectRequest = () => Promise.reject(new Error('refused'));
+
+  async function startProviderSession(provider: string) {
+    const { world, fakes, session, account } = await startSession();
+    await authenticateUser(fakes, provider);
+    return {
+      world,
+      fakes,
+      session,
+      deleteData: () => deleteAllData(account, session),
+      requestCredential: vi
+        .spyOn(fakes.platformSignIn, 'requestCredential')
+        .mockResolvedValue(CREDENTIAL),
+      revokeAppleToken: vi.spyOn(fakes.auth, 'revokeAppleToken'),
+    };
+  }
+
+  it('is revoked before the account is deleted', async () => {
+    const { world, deleteData, revokeAppleToken } = await startProviderSession('apple');
+    const deleteAccount = vi.fn();
+    world.server.functionHandlers.set('deleteAccount', deleteAccount);
+    await deleteData();
+    expect(revokeAppleToken).toHaveBeenCalledExactlyOnceWith('code');
+    expect(revokeAppleToken).toHaveBeenCalledBefore(deleteAccount);
+  });
+
+  it('is not requested from a Google user', async () => {
+    const { deleteData, requestCredential } = await startProviderSession('google');
+    await deleteData();
+    expect(requestCredential).not.toHaveBeenCalled();
+  });
+
+  it('is not requested offline', async () => {
+    const { fakes, deleteData, requestCredential } = await startProviderSession('apple');
+    fakes.networkStatus.setMode('offline');
+    await expect(deleteData()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(requestCredential).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['requestCredential', 'is cancelled', async () => null],
+    ['requestCredential', 'rejects', rejectRequest],
+    ['revokeAppleToken', 'rejects', rejectRequest],
+    ['revokeAppleToken', 'hangs', () => new Promise(() => {})],
+  ])('does not prevent the deletion when %s %s', async (methodName, _result, implementation) => {
+    const context = await startProviderSession('apple');
+    context[methodName].mockImplementation(implementation);
+    await Promise.all([context.deleteData(), context.world.clock.advance(10_000)]);
+    expect(context.session.store.getState()).toEqual({ status: 'erased', scope: 'everywhere' });
   });
 });

@@ -21,13 +21,18 @@ export function createPlatformSignIn(googleClientIds: {
 async function requestAppleCredential(): Promise<PlatformCredential | null> {
   const rawNonce = randomUUID();
   try {
-    const { identityToken, fullName } = await signInAsync({
+    const { identityToken, authorizationCode, fullName } = await signInAsync({
       requestedScopes: [AppleAuthenticationScope.FULL_NAME],
       nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, rawNonce),
     });
     if (!identityToken) throw new CodedError('refused', 'Apple returned a null identityToken');
-    const displayName = (fullName && formatFullName(fullName)) || undefined;
-    return { provider: 'apple', idToken: identityToken, rawNonce, displayName };
+    return {
+      provider: 'apple',
+      idToken: identityToken,
+      rawNonce,
+      authorizationCode: authorizationCode ?? undefined,
+      displayName: (fullName && formatFullName(fullName)) || undefined,
+    };
   } catch (error) {
     if (getErrorCode(error) === 'ERR_REQUEST_CANCELED') return null;
     throw error;
@@ -36,10 +41,10 @@ async function requestAppleCredential(): Promise<PlatformCredential | null> {
 
 async function requestGoogleCredential(): Promise<PlatformCredential | null> {
   await GoogleSignin.hasPlayServices();
-  // Otherwise Android reuses the last account and the user cannot choose another.
-  await GoogleSignin.signOut();
   const { data } = await GoogleSignin.signIn();
   if (!data) return null;
+  // Otherwise the SDK stores the user's profile and tokens, and Android offers no other account.
+  await GoogleSignin.signOut();
   if (!data.idToken) throw new CodedError('refused', 'Google returned a null idToken');
   return { provider: 'google', idToken: data.idToken, displayName: data.user.name ?? undefined };
 }

@@ -3,6 +3,7 @@ import type { Account } from '../account/account';
 import type { Session } from '../session/session';
 import { defineLocalValue } from '../storage/local-values';
 import { callAccountFunction } from '../sync/call-account-function';
+import { revokeAppleSignIn } from './revoke-apple-sign-in';
 
 /** Still true at launch if the app was closed while it waited for the server. */
 export const IS_DELETION_UNFINISHED = defineLocalValue('isDeletionUnfinished', z.boolean(), false);
@@ -18,6 +19,7 @@ export function setDeletionUnfinished(account: Account, isUnfinished: boolean): 
  */
 export async function deleteAllData(account: Account, session: Session): Promise<void> {
   await setDeletionUnfinished(account, true);
+  await revokeAppleSignIn(account.services);
   try {
     await callAccountFunction(account, 'deleteAccount');
   } catch (error) {

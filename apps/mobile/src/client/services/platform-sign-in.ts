@@ -5,6 +5,8 @@ export interface PlatformCredential {
   idToken: string;
   /** Apple only: the value whose SHA-256 is the token's `nonce` claim. */
   rawNonce?: string;
+  /** Apple only: the parameter of `Auth.revokeAppleToken`. */
+  authorizationCode?: string;
   /** Apple reports the name on the first authorisation only. */
   displayName?: string;
 }

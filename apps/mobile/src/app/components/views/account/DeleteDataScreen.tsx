@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { getErrorCode } from '@wellmet/core';
 import Archive from 'lucide-react-native/icons/archive';
 import CreditCard from 'lucide-react-native/icons/credit-card';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -35,6 +36,11 @@ const DELETION_FACTS: Fact[] = [
     text: 'If you subscribe, cancel in the App Store, or you’ll keep being charged.',
   },
 ];
+const APPLE_FACT: Fact = {
+  icon: KeyRound,
+  title: 'Apple asks you to sign in',
+  text: 'That removes Wellmet from your Apple Account. Your data is deleted even if you cancel there.',
+};
 
 export function DeleteDataScreen({ route }: ScreenProps<'DeleteData'>) {
   const { wasInterrupted } = route.params;
@@ -72,7 +78,9 @@ export function DeleteDataScreen({ route }: ScreenProps<'DeleteData'>) {
           message="Wellmet was closed too early. Confirm again to finish."
         />
       )}
-      <FactList facts={DELETION_FACTS} />
+      <FactList
+        facts={DELETION_FACTS.concat(account.services.auth.isAppleUser() ? APPLE_FACT : [])}
+      />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         value={typedText}
