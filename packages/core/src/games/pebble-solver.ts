@@ -8,8 +8,11 @@ import {
   type PebbleMove,
 } from './pebble-jars';
 
-/** Bounds the search time. */
-const MAX_VISITED_COUNT = 2_000;
+interface SearchNode {
+  jars: readonly PebbleJar[];
+  /** The moves from the initial arrangement to `jars`. */
+  moves: PebbleMove[];
+}
 
 /** Arrangements that differ only in the order of their jars share a key. */
 function getArrangementKey(jars: readonly PebbleJar[]): string {
@@ -19,45 +22,44 @@ function getArrangementKey(jars: readonly PebbleJar[]): string {
     .join();
 }
 
-/**
- * The moves of a whole run that join it to another run or uncover another colour, longest result
- * first. None can be reversed by another, so consecutive hints never form a cycle.
- */
-function listProductiveMoves(jars: readonly PebbleJar[]) {
-  const candidates: { move: PebbleMove; count: number; score: number }[] = [];
+/** Sorted so that the move that forms the longest run is last. */
+function listLegalMoves(jars: readonly PebbleJar[]) {
+  const candidates: { move: PebbleMove; count: number; isSplit: boolean; score: number }[] = [];
   jars.forEach((source, fromIndex) => {
     if (!canLiftFromJar(source)) return;
-    const count = getTopRunLength(source);
     jars.forEach((target, toIndex) => {
       const move = { fromIndex, toIndex };
-      if (target.length === 0 && count === source.length) return;
-      if (countMovablePebbles(jars, move) !== count) return;
-      candidates.push({
-        move,
-        count,
-        score: target.length === 0 ? 0 : count + getTopRunLength(target),
-      });
+      const count = countMovablePebbles(jars, move);
+      if (count === 0) return;
+      const score = target.length === 0 ? 0 : count + getTopRunLength(target);
+      candidates.push({ move, count, isSplit: count < getTopRunLength(source), score });
     });
   });
-  return candidates.sort((first, second) => second.score - first.score);
+  return candidates.sort((first, second) => second.score - first.score).reverse();
 }
 
-/** Depth-first search. Returns null when it finds no sequence of moves that sorts `initialJars`. */
+/**
+ * Returns null only if no sequence of legal moves sorts `initialJars`.
+ *
+ * A 0-1 breadth-first search for the solution that splits the fewest runs. Every cycle of moves
+ * contains a split, so hints from consecutive solutions never form one.
+ */
 export function solvePebbleJars(initialJars: readonly PebbleJar[]): PebbleMove[] | null {
   const visitedKeys = new Set<string>();
+  const deque: SearchNode[] = [{ jars: initialJars, moves: [] }];
 
-  function findSolution(jars: readonly PebbleJar[]): PebbleMove[] | null {
-    if (!jars.some(canLiftFromJar)) return [];
+  for (let node = deque.pop(); node; node = deque.pop()) {
+    const { jars, moves } = node;
+    if (!jars.some(canLiftFromJar)) return moves;
     const key = getArrangementKey(jars);
-    if (visitedKeys.has(key) || visitedKeys.size >= MAX_VISITED_COUNT) return null;
+    if (visitedKeys.has(key)) continue;
     visitedKeys.add(key);
 
-    for (const { move, count } of listProductiveMoves(jars)) {
-      const remainingMoves = findSolution(transferPebbles(jars, move, count));
-      if (remainingMoves) return [move, ...remainingMoves];
+    for (const { move, count, isSplit } of listLegalMoves(jars)) {
+      const nextNode = { jars: transferPebbles(jars, move, count), moves: [...moves, move] };
+      if (isSplit) deque.unshift(nextNode);
+      else deque.push(nextNode);
     }
-    return null;
   }
-
-  return findSolution(initialJars);
+  return null;
 }

@@ -7,6 +7,7 @@ import {
   getPebbleProgress,
   movePebbles,
   undoPebbleMove,
+  type PebblePuzzle,
 } from './pebble-sorting';
 
 /** Pebbles 0 to 3 have one colour, and 4 to 7 another. */
@@ -20,6 +21,14 @@ function applyRandomInputs(inputCount: number) {
     const move = { fromIndex: random.getInteger(-1, 10), toIndex: random.getInteger(-1, 10) };
     puzzle = random.getInteger(1, 100) === 1 ? undoPebbleMove(puzzle) : movePebbles(puzzle, move);
   }
+  return puzzle;
+}
+
+/** Applies the first move of a new solution each time, for at most 100 moves. */
+function followHints(initialPuzzle: PebblePuzzle) {
+  let puzzle = initialPuzzle;
+  while (puzzle.history.length < 100 && !isLevelComplete(getPebbleProgress(puzzle)))
+    puzzle = movePebbles(puzzle, solvePebbleJars(puzzle.jars)[0]);
   return puzzle;
 }
 
@@ -83,11 +92,25 @@ it('generates 1,000 levels that legal moves solve', () => {
 
 it('solves a level by following one new hint after each move', () => {
   for (let seed = 0; seed < 30; seed += 1) {
-    let puzzle = createPebblePuzzle(seed, 20);
-    while (puzzle.history.length < 100 && !isLevelComplete(getPebbleProgress(puzzle)))
-      puzzle = movePebbles(puzzle, solvePebbleJars(puzzle.jars)[0]);
+    const puzzle = followHints(createPebblePuzzle(seed, 20));
     expect(getPebbleProgress(puzzle).completedCount, `seed ${seed}`).toBe(8);
   }
+});
+
+it('solves by hints an arrangement that requires splitting a run', () => {
+  const puzzle = createPuzzle([
+    [11, 16, 1, 21],
+    [12, 27, 2, 8],
+    [5, 10, 3],
+    [20, 14, 31],
+    [9, 4, 28, 30],
+    [6, 25, 15, 23],
+    [22, 19, 29, 24],
+    [0, 17, 18, 13],
+    [7],
+    [26],
+  ]);
+  expect(getPebbleProgress(followHints(puzzle)).completedCount).toBe(8);
 });
 
 it('holds each pebble exactly once after 10,000 random inputs', () => {

@@ -54,7 +54,7 @@ export function usePebblePuzzle(isRunning: boolean, sounds: GameSounds) {
     const move = solvePebbleJars(puzzle.jars)?.[0];
     const hint = move
       ? `Try moving from jar ${move.fromIndex + 1} to jar ${move.toIndex + 1}.`
-      : 'This looks stuck. Undo a few moves.';
+      : 'This is a dead end. Undo a few moves.';
     setSelection({ selectedIndex: move?.fromIndex, suggestedIndex: move?.toIndex, hint });
     AccessibilityInfo.announceForAccessibility(hint);
   }
