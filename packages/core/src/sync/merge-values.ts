@@ -3,6 +3,7 @@ import type { Place } from '../places/place';
 import { receivedProfileSchema, type Profile } from '../profile/profile';
 import type { CollectionName } from '../records/collections';
 import type { Reminder } from '../reminders/reminder';
+import { getLocalDueMs } from '../reminders/reminder-dates';
 import { mergeFields } from './merge-fields';
 import { isSameJson, type MergeInput, type SyncValue } from './sync-value';
 
@@ -91,21 +92,32 @@ function getSchedule(reminder: Reminder) {
   return { dueAt, state, snoozedUntil, seriesStartAt, timeZoneOffsetMinutes };
 }
 
-/** In ascending precedence. `fired` is automatic, so it ranks below whatever the user did. */
-const SCHEDULE_CHANGES = ['none', 'fired', 'rescheduledThenFired', 'rescheduled', 'done'] as const;
+/** In ascending precedence. `fired` and `localized` are automatic, so they rank below a user's edit. */
+const SCHEDULE_CHANGES = [
+  'none',
+  'fired',
+  'localized',
+  'rescheduledThenFired',
+  'rescheduled',
+  'done',
+] as const;
 
 function classifyScheduleChange(
   base: Reminder | undefined,
   reminder: Reminder,
 ): (typeof SCHEDULE_CHANGES)[number] {
-  const schedule = getSchedule(reminder);
-  const baseSchedule = base && getSchedule(base);
-  if (isSameJson(schedule, baseSchedule)) return 'none';
+  if (base && isSameJson(getSchedule(reminder), getSchedule(base))) return 'none';
   if (reminder.state === 'done') return 'done';
-  if (reminder.state !== 'fired') return 'rescheduled';
-  return isSameJson(schedule, { ...baseSchedule, state: 'fired' })
-    ? 'fired'
-    : 'rescheduledThenFired';
+  const hasFired = reminder.state === 'fired';
+  if (base && isSameOccurrence(base, reminder)) return hasFired ? 'fired' : 'localized';
+  return hasFired ? 'rescheduledThenFired' : 'rescheduled';
+}
+
+/** Also true when `dueAt` differs only because of a change of time zone. */
+function isSameOccurrence(first: Reminder, second: Reminder): boolean {
+  return (
+    getLocalDueMs(first) === getLocalDueMs(second) && first.snoozedUntil === second.snoozedUntil
+  );
 }
 
 /** The schedule's fields depend on each other, so they all come from one side. */
