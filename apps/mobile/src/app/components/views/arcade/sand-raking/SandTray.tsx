@@ -55,7 +55,7 @@ export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
               <FinishedFurrow key={furrow.id} points={furrow.points} />
             ))}
           </BoardLayer>
-          {/* A layer of its own, so that a drag redraws none of the finished furrows. */}
+          {/* A change to one path redraws its whole <Svg>, so each live path has its own layer. */}
           <BoardLayer {...GAME_FIELD}>
             <LiveFurrow path={garden.furrowPath} />
           </BoardLayer>
@@ -64,6 +64,8 @@ export function SandTray({ garden, leafColors, sounds }: SandTrayProps) {
           ))}
           <BoardLayer {...GAME_FIELD}>
             <SandGrains />
+          </BoardLayer>
+          <BoardLayer {...GAME_FIELD}>
             <LiveStroke path={garden.markersPath} stroke={sandColors.marker} strokeWidth={5} />
           </BoardLayer>
           <View style={[StyleSheet.absoluteFill, styles.rimShadow]} />

@@ -100,7 +100,7 @@ export function MatchFrame({
         ))}
       </View>
       <View style={styles.fill}>
-        <View aria-hidden={result !== undefined} style={styles.fill}>
+        <View collapsable={false} aria-hidden={result !== undefined} style={styles.fill}>
           {children}
         </View>
         {result?.isWin && (

@@ -37,6 +37,8 @@ export function DuelBoard({
     <>
       {/* Mounted during the countdown, so that mounting it is no part of the reaction time. */}
       <View
+        // Flattening this view at opacity 1 would reattach every shape, which Android then redraws.
+        collapsable={false}
         aria-hidden={isCountdown}
         style={[StyleSheet.absoluteFill, isCountdown && styles.hidden]}
       >
