@@ -29,8 +29,8 @@ async function inviteBen() {
   await world.advance(INVITE_MS);
 }
 
-/** Skips the role and visibility checks of `press`, which are slow among a board's buttons. */
-async function pressAndDeliver(phone: typeof ada, label: string | RegExp) {
+/** Also delivers the resulting messages. Skips the checks of `press`, which are slow on a board. */
+async function pressControl(phone: typeof ada, label: string | RegExp) {
   const [control] = phone.screen.getAllByLabelText(label, { includeHiddenElements: true });
   await world.runAction(() => fireEvent.press(control));
   await world.advance(DELIVERY_MS);
@@ -39,7 +39,7 @@ async function pressAndDeliver(phone: typeof ada, label: string | RegExp) {
 async function startGame(gameTitle: string) {
   await openPairing(gameTitle);
   await inviteBen();
-  await pressAndDeliver(ben, 'Play');
+  await pressControl(ben, 'Play');
   const nativeEvent = { layout: { width: 343, height: 480 } };
   for (const { screen } of [ada, ben]) {
     await world.runAction(() =>
@@ -51,6 +51,11 @@ async function startGame(gameTitle: string) {
 function readShapeLabels(phone: typeof ada): string[] {
   return phone.screen.getAllByLabelText(/^Row \d/).map(({ props }) => props.accessibilityLabel);
 }
+
+it('shows the name filter from the first player, so that later players move no row', async () => {
+  await openPairing();
+  expect(ada.screen.getByLabelText('Filter by name')).toBeOnTheScreen();
+});
 
 describe('an invitation', () => {
   it('leaves the keyboard open when it arrives', async () => {
@@ -65,7 +70,7 @@ describe('an invitation', () => {
   it('tells its sender about a decline', async () => {
     await openPairing();
     await inviteBen();
-    await pressAndDeliver(ben, 'Not now');
+    await pressControl(ben, 'Not now');
     expect(ada.screen.getByText('Ben said not now')).toBeOnTheScreen();
   });
 
@@ -86,11 +91,14 @@ describe('a free user who accepts', () => {
   beforeEach(async () => {
     await openPairing('Box Claim', { isPro: false });
     await inviteBen();
-    await pressAndDeliver(ben, 'Play');
+    await pressControl(ben, 'Play');
   });
 
   it('sees the Paywall instead of the game', () => {
     expect(ben.screen.getByRole('heading', { name: 'Wellmet Pro' })).toBeOnTheScreen();
+  });
+
+  it('is shown to the sender as needing Pro', () => {
     expect(ada.screen.getByText('Ben needs Pro to play')).toBeOnTheScreen();
   });
 
@@ -105,22 +113,29 @@ describe('a free user who accepts', () => {
 describe('Box Claim', () => {
   beforeEach(() => startGame('Box Claim'));
 
-  it('is played to the same result on both phones, and on into a rematch', async () => {
+  async function drawAllLines() {
     for (let moveCount = 0; moveCount < 49; moveCount += 1) {
-      await pressAndDeliver(ada.screen.queryByText('Your turn') ? ada : ben, /line: free$/);
+      await pressControl(ada.screen.queryByText('Your turn') ? ada : ben, /line: free$/);
     }
+  }
+
+  it('is played to the same result on both phones', async () => {
+    await drawAllLines();
     expect(ada.screen.getByText('You win!')).toBeOnTheScreen();
     expect(ben.screen.getByText('Ada wins')).toBeOnTheScreen();
     for (const { screen } of [ada, ben]) expect(screen.getByText('12 to 8')).toBeOnTheScreen();
+  });
 
-    await pressAndDeliver(ben, 'Rematch');
-    await pressAndDeliver(ada, 'Accept rematch');
+  it('clears the board for a rematch', async () => {
+    await drawAllLines();
+    await pressControl(ben, 'Rematch');
+    await pressControl(ada, 'Accept rematch');
     expect(ben.screen.getByText('20 boxes left')).toBeOnTheScreen();
   });
 
   it('shows "Opponent left" after the other player confirms leaving', async () => {
     await ben.press('Back');
-    await pressAndDeliver(ben, 'Leave game');
+    await pressControl(ben, 'Leave game');
     expect(ada.screen.getByRole('heading', { name: 'Opponent left' })).toBeOnTheScreen();
   });
 
@@ -128,7 +143,7 @@ describe('Box Claim', () => {
     await world.runAction(ada.fakes.bluetooth.dropLinks);
     await ada.press('Done');
     await inviteBen();
-    await pressAndDeliver(ben, 'Play');
+    await pressControl(ben, 'Play');
     expect(ben.screen.getByText('Your turn')).toBeOnTheScreen();
     expect(ada.screen.getByText('Ben’s turn')).toBeOnTheScreen();
   });
@@ -140,25 +155,25 @@ describe('Odd Shape Duel', () => {
     await world.advance(COUNTDOWN_MS);
   });
 
-  async function playToEnd() {
+  async function finishDuel() {
     for (const phone of [ada, ben, ben, ada, ben, ben, ben, ben, ben]) {
-      await pressAndDeliver(phone, findOddLabel(readShapeLabels(phone)));
+      await pressControl(phone, findOddLabel(readShapeLabels(phone)));
       await world.advance(REVEAL_MS + COUNTDOWN_MS);
     }
   }
 
   it('starts again from round 1 after a rematch', async () => {
-    await playToEnd();
-    await pressAndDeliver(ada, 'Rematch');
-    await pressAndDeliver(ben, 'Accept rematch');
+    await finishDuel();
+    await pressControl(ada, 'Rematch');
+    await pressControl(ben, 'Accept rematch');
     await world.advance(COUNTDOWN_MS);
-    await pressAndDeliver(ada, findOddLabel(readShapeLabels(ada)));
+    await pressControl(ada, findOddLabel(readShapeLabels(ada)));
     expect(ben.screen.getByText('Round 1 · first to 7')).toBeOnTheScreen();
     expect(ben.screen.getByLabelText('Ada: 1')).toBeOnTheScreen();
   });
 
   it('is played to the same result on both phones', async () => {
-    await playToEnd();
+    await finishDuel();
     expect(ben.screen.getByText('You win!')).toBeOnTheScreen();
     expect(ada.screen.getByText('Ben wins')).toBeOnTheScreen();
     for (const { screen } of [ada, ben]) expect(screen.getByText('7 to 2')).toBeOnTheScreen();
@@ -167,23 +182,23 @@ describe('Odd Shape Duel', () => {
   it('allows no second try after a wrong tap', async () => {
     const labels = readShapeLabels(ada);
     const oddLabel = findOddLabel(labels);
-    await pressAndDeliver(
+    await pressControl(
       ada,
       labels.find((label) => label !== oddLabel),
     );
-    await pressAndDeliver(ada, oddLabel);
+    await pressControl(ada, oddLabel);
     expect(ada.screen.getByText('Not that one')).toBeOnTheScreen();
   });
 
   it('plays a different sound on each phone for a point', async () => {
-    await pressAndDeliver(ada, findOddLabel(readShapeLabels(ada)));
+    await pressControl(ada, findOddLabel(readShapeLabels(ada)));
     const lastEffects = [ada, ben].map(({ fakes }) => fakes.audioPlayer.playedEffects.at(-1));
     expect(lastEffects).toEqual(['pointWon', 'pointLost']);
   });
 
   it('starts no round while a system dialog covers the game', async () => {
     await world.runAction(() => ada.fakes.appLifecycle.setState('inactive'));
-    await pressAndDeliver(ben, findOddLabel(readShapeLabels(ben)));
+    await pressControl(ben, findOddLabel(readShapeLabels(ben)));
     await world.advance(REVEAL_MS + COUNTDOWN_MS);
     expect(ben.screen.getByText(/^Round 2/)).toBeOnTheScreen();
     expect(ada.screen.getByText(/^Round 1/)).toBeOnTheScreen();

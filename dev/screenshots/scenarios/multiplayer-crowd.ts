@@ -10,7 +10,10 @@ export const scenario: Scenario = {
     await capture(ada, 'introduction');
     await ada.press('Find players');
     await page.getByLabel('Other people nearby').selectOption('60');
-    await ada.frame.getByRole('textbox', { name: 'Filter by name' }).waitFor({ timeout: 120_000 });
+    await ada.frame
+      .getByText(/^\d\d people nearby$/)
+      .last()
+      .waitFor({ timeout: 120_000 });
     await capture(ada, 'players');
     await ada.fill('Filter by name', 'xyz');
     await capture(ada, 'no-match');

@@ -1,4 +1,4 @@
-import { formatCount, matchesPeerName } from '@wellmet/core';
+import { matchesPeerName } from '@wellmet/core';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NearbyPeer } from '../../../../../client/nearby/advertiser-table';
@@ -9,8 +9,6 @@ import { EmptyState } from '../../../ui/elements/EmptyState';
 import { ListRow } from '../../../ui/elements/ListRow';
 import { SearchField } from '../../../ui/inputs/SearchField';
 import { RowList } from '../../../ui/layout/RowList';
-
-const MIN_PEER_COUNT_FOR_FILTER = 8;
 
 interface PlayerListProps {
   peers: readonly NearbyPeer[];
@@ -25,14 +23,8 @@ export function PlayerList({ peers, header, onInvite }: PlayerListProps) {
 
   return (
     <>
-      {(peers.length >= MIN_PEER_COUNT_FOR_FILTER || isSearching) && (
-        <SearchField
-          label="Filter by name"
-          placeholder={`Search ${formatCount(peers.length, 'person', 'people')}`}
-          query={query}
-          onQueryChange={setQuery}
-        />
-      )}
+      {/* Shown at any peer count: inserting it later would move the rows during a tap. */}
+      <SearchField label="Filter by name" query={query} onQueryChange={setQuery} />
       <RowList
         data={
           isSearching ? peers.filter((peer) => matchesPeerName(peer.displayName, query)) : peers
