@@ -15,7 +15,7 @@ export interface RecordDocument extends Omit<CloudRecord, 'writeIds'> {
 }
 
 /** What Firestore holds under `users/{userId}`. */
-export interface FakeCloudCopy {
+interface FakeCloudCopy {
   epoch: string;
   recordsByKey: Map<string, RecordDocument>;
   photosByKey: Map<string, CloudPhoto>;

@@ -44,7 +44,7 @@ it('leaves the user id only in reports', async () => {
   expect(await findPathsWithText(userId)).toEqual([`reports/${report.id}`]);
 });
 
-it('ends the user’s access to other users’ cards, and leaves their records alone', async () => {
+it('deletes only the user’s cardReaders document from another user’s cloud copy', async () => {
   const { account, session, userId } = await startEmulatorAccount({});
   const connection = buildBen({ peerUserId: userId });
   const peer = await startSyncedUser({ records: { connections: [connection] } });

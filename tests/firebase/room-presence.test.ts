@@ -46,7 +46,7 @@ async function startAttendee() {
 }
 
 describe('the Firestore adapter', () => {
-  it('reports another user’s join, with the photo, and then their leave', async () => {
+  it('reports another user’s new entry with its photo', async () => {
     const [ada, ben] = [await startAttendee(), await startAttendee()];
     const profile = { ...BEN, userId: ben.account.userId, photo: createFakeJpeg(3_072) };
     await ada.openRoom();
@@ -57,8 +57,16 @@ describe('the Firestore adapter', () => {
       ...profile,
       lastSeenAtMs: expect.any(Number),
     });
+  });
 
-    await ben.roomPresence.deleteEntry(ada.roomId, profile.userId);
+  it('reports the deletion of another user’s entry', async () => {
+    const [ada, ben] = [await startAttendee(), await startAttendee()];
+    const { userId } = ben.account;
+    await ben.roomPresence.saveEntry(ada.roomId, { ...BEN, userId });
+    await ada.openRoom();
+    await ada.pollState().toHaveProperty('entries.length', 2);
+
+    await ben.roomPresence.deleteEntry(ada.roomId, userId);
     await ada.pollState().toMatchObject({ entries: [{ userId: ada.account.userId }] });
   });
 

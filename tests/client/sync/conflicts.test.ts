@@ -193,7 +193,7 @@ describe.each([
 });
 
 describe('a deletion', () => {
-  it('of a record that was never uploaded spares the other phone’s record', async () => {
+  it('of a record that was never uploaded keeps the other phone’s record', async () => {
     const { first, second } = await startPhones([]);
     await meetBen(second, 'Likes tea.');
     await meetBen(first, 'By mistake');

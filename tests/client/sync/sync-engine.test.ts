@@ -62,7 +62,7 @@ describe('uploading', () => {
     ['on foreground', ({ fakes }) => fakes.appLifecycle.setState('active')],
     ['on going to the background', ({ fakes }) => fakes.appLifecycle.setState('background')],
     ['on reconnect', ({ fakes }) => ['offline', 'online'].forEach(fakes.networkStatus.setMode)],
-  ])('sends a waiting edit %s', async (_name, triggerSync) => {
+  ])('sends a pending edit %s', async (_name, triggerSync) => {
     const { world, ada, getCloudNotes } = await startSyncedAda();
     await editBen(ada, { notes: 'Likes tea.' });
     await triggerSync(ada);
@@ -224,12 +224,18 @@ describe('a record from a newer version of the app', () => {
     });
   });
 
-  it('is reported and left alone on both sides if it cannot be parsed', async () => {
+  it('is unchanged on both sides if it cannot be parsed', async () => {
     const { world, ada, getCloudNotes } = await startSyncedAda();
     writeFromNewerApp(world, buildBen({ notes: ['Rich text'] }));
     await editBen(ada, { notes: 'Likes tea.' });
     await syncPhones(ada);
     expect([getCloudNotes(), getBen(ada).notes]).toEqual([['Rich text'], 'Likes tea.']);
+  });
+
+  it('is listed in unreadableKeys if it cannot be parsed', async () => {
+    const { world, ada } = await startSyncedAda();
+    writeFromNewerApp(world, buildBen({ notes: ['Rich text'] }));
+    await syncPhones(ada);
     expect(getSyncState(ada.account).unreadableKeys).toEqual([BEN_KEY]);
   });
 });

@@ -81,9 +81,12 @@ it.each([
 });
 
 describe('filterOverlappingEvents', () => {
-  it('excludes an adjacent event and a stopped one', () => {
+  it.each([
+    ['an adjacent event', PARTY],
+    ['a stopped event', STOPPED],
+  ])('excludes %s', (_name, event) => {
     const range = buildEvent('new', 500, 600);
-    expect(filterOverlappingEvents([EXPO, PARTY, STOPPED], range, 0)).toEqual([EXPO]);
+    expect(filterOverlappingEvents([EXPO, event], range, 0)).toEqual([EXPO]);
   });
 
   it('excludes an overlap that is in the past', () => {

@@ -5,7 +5,7 @@ import { getThumbnailName } from '../profile/own-profile';
 
 type EntryContent = { roomId: string } & Pick<Profile, 'displayName' | 'photoUri'>;
 
-export interface EntryPublisher {
+interface EntryPublisher {
   /** Writes the entry or its heartbeat if either is due. Resolves with the next heartbeat's time. */
   publishEntry(roomId: string, profile: Profile): Promise<number>;
   /** Makes the next `publishEntry` write the whole entry. */

@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../services/subscription';
 import { createEntryPublisher } from './entry-publisher';
 import { ROOM_MEMBERSHIP, setJoinedRoom } from './room-membership';
 
-export interface OwnPresence extends UploadTask {
+interface OwnPresence extends UploadTask {
   /** Writes the whole entry again, after the server was seen without it. */
   restoreEntry(): void;
 }

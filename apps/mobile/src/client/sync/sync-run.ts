@@ -9,7 +9,7 @@ export interface SyncProgress {
 }
 
 /** What earlier runs since launch have checked, so that later runs make fewer requests. */
-export interface SyncCache {
+interface SyncCache {
   hasRetriedUnreadableRecords: boolean;
   /** By record key, the `serverRevision` at which the record's photo was last checked. */
   checkedPhotoRevisions: Map<string, number>;

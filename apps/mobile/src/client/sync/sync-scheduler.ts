@@ -12,7 +12,7 @@ interface SyncTriggers {
   requestSync(options: { shouldCheckCards: boolean }): void;
 }
 
-export interface SyncScheduler {
+interface SyncScheduler {
   /** Schedules a retry after a failure, or the upload of edits that were made during the sync. */
   handleSyncEnd(result: { hasFailed: boolean }): void;
   stop(): void;
