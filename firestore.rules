@@ -14,11 +14,10 @@ service cloud.firestore {
 
     // The cloud copy of a user who has turned on sync. Only Cloud Functions write its epoch.
     match /users/{userId} {
-      // Removing the copy removes its epoch, which rejects delayed writes and other phones' writes.
+      // Removing the copy replaces its epoch, which rejects delayed writes and other phones' writes.
       function isCurrentWrite(fieldNames) {
         return isOwner(userId)
           && request.resource.data.keys().hasOnly(fieldNames)
-          && request.resource.data.epoch is string
           && request.resource.data.epoch
             == get(/databases/$(database)/documents/users/$(userId)).data.epoch;
       }
