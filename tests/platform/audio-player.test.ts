@@ -18,12 +18,14 @@ jest.mock('expo-audio', () => ({
 const getNativePlayer = () => jest.mocked(createNativePlayer).mock.results[0].value;
 const getAudioMode = () => jest.mocked(setAudioModeAsync).mock.lastCall[0];
 
-it('respects the silent switch and mixes with other audio by default', () => {
+it('respects the silent switch by default', () => {
   createAudioPlayer().loadSounds({ effects: ['tileTurned'] });
-  expect(getAudioMode()).toMatchObject({
-    playsInSilentMode: false,
-    interruptionMode: 'mixWithOthers',
-  });
+  expect(getAudioMode().playsInSilentMode).toBe(false);
+});
+
+it('mixes with the audio of other apps', () => {
+  createAudioPlayer().loadSounds({ effects: ['tileTurned'] });
+  expect(getAudioMode().interruptionMode).toBe('mixWithOthers');
 });
 
 it('keeps ignoring the silent switch when a second set loads', () => {

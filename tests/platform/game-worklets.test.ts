@@ -32,7 +32,7 @@ function copyToUiRuntime(value, name: string) {
 const POINT = { x: 0.6, y: 0.8 };
 const NIGHT = createChimeNight(1, 1);
 const NEW_POND = createPond(1, 10);
-/** Has a ripple, a docked leaf and a leaf inside a rock, so that a step takes every branch. */
+/** Has a ripple, a leaf on a pad and a leaf inside a rock, so that a step takes every branch. */
 const POND = {
   ...addPondRipple(NEW_POND, POINT),
   leaves: [

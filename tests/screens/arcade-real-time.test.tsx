@@ -66,7 +66,7 @@ async function openChimeFinder({ hasAccelerometer = true } = {}) {
   return ada;
 }
 
-async function tiltRight(phone) {
+async function tiltPhoneRight(phone) {
   phone.fakes.motionSensor.rollDegrees = 25;
   await phone.world.advance(100);
 }
@@ -88,7 +88,7 @@ describe('Sand Raking', () => {
     expect((await ada.readSavedGame()).furrows[0].points).toHaveLength(31);
   });
 
-  it('sounds only while the finger moves', async () => {
+  it('plays the raking loop only while the finger moves', async () => {
     const ada = await openSandRaking();
     await ada.sendGestureEvent('rake', 'onUpdate', { x: 20, y: 20, velocityX: 700 });
     expect(ada.fakes.audioPlayer.getLoopVolume('raking')).toBe(1);
@@ -121,7 +121,7 @@ describe('Pond Rings', () => {
     expect((await ada.readSavedGame()).elapsedSeconds).toBeGreaterThan(1);
   });
 
-  it('stays where it was from going to the background until the user resumes', async () => {
+  it('stays paused after the background state until the user resumes', async () => {
     const ada = await openPondRings();
     await ada.advanceFrames(1_000);
     await ada.setAppState('background');
@@ -135,9 +135,15 @@ describe('Pond Rings', () => {
 });
 
 describe('Chime Finder', () => {
-  it('plays a chime on the right in the right ear, despite the silent switch', async () => {
+  it('ignores the silent switch', async () => {
     const ada = await openChimeFinder();
     ada.fakes.audioPlayer.isSilentSwitchOn = true;
+    await ada.advanceFrames(300);
+    expect(ada.fakes.audioPlayer.getLoopVolume('chimeRight')).toBeGreaterThan(0);
+  });
+
+  it('pans a chime on the right to the right channel', async () => {
+    const ada = await openChimeFinder();
     await ada.advanceFrames(300);
     expect(['chimeLeft', 'chimeRight'].map(ada.fakes.audioPlayer.getLoopVolume)).toEqual([
       expect.closeTo(0),
@@ -145,10 +151,10 @@ describe('Chime Finder', () => {
     ]);
   });
 
-  it('flies with the tilt without a render', async () => {
+  it('moves the firefly by tilt without a render', async () => {
     const ada = await openChimeFinder();
     mockOnCommit.mockClear();
-    await tiltRight(ada);
+    await tiltPhoneRight(ada);
     await ada.advanceFrames(1_000);
     expect(mockOnCommit).not.toHaveBeenCalled();
     await ada.press('Pause');

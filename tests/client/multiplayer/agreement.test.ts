@@ -35,7 +35,7 @@ async function startDelayedMatch(seed: number, gameId: TwoPlayerGameId) {
     ada,
     ben,
     random,
-    playToEnd: () => world.clock.advanceUntil(isFinished, 20 * MINUTE_MS),
+    finishMatch: () => world.clock.advanceUntil(isFinished, 20 * MINUTE_MS),
   };
 }
 
@@ -68,32 +68,32 @@ function startDuelPlayer(
 }
 
 it.each(SEEDS)('ends Box Claim in the same state on both phones (seed %d)', async (seed) => {
-  const { ada, ben, random, playToEnd } = await startDelayedMatch(seed, 'boxClaim');
+  const { ada, ben, random, finishMatch } = await startDelayedMatch(seed, 'boxClaim');
   startBoxPlayer(ada, random);
   startBoxPlayer(ben, random);
-  await playToEnd();
+  await finishMatch();
   expect(getMatch(ada)).toEqual(getMatch(ben));
 });
 
 it.each(SEEDS)('ends Odd Shape Duel in the same state on both phones (seed %d)', async (seed) => {
-  const { ada, ben, random, playToEnd } = await startDelayedMatch(seed, 'oddShapeDuel');
+  const { ada, ben, random, finishMatch } = await startDelayedMatch(seed, 'oddShapeDuel');
   const chooseTap = () => ({
     reactionMs: random.getInteger(500, 800),
     isWrong: random.getInteger(1, 5) === 1,
   });
   startDuelPlayer(ada, chooseTap);
   startDuelPlayer(ben, chooseTap);
-  await playToEnd();
+  await finishMatch();
   expect(getMatch(ada)).toEqual(getMatch(ben));
 });
 
 it.each(SEEDS)('scores Odd Shape Duel by reaction times alone (seed %d)', async (seed) => {
-  const { ada, ben, playToEnd } = await startDelayedMatch(seed, 'oddShapeDuel');
+  const { ada, ben, finishMatch } = await startDelayedMatch(seed, 'oddShapeDuel');
   // In turn, Ben wins by 31 ms, ties twice at 30 ms and loses by 31 ms.
   const benReactionsMs = [569, 570, 630, 631];
   startDuelPlayer(ada, () => ({ reactionMs: 600 }));
   startDuelPlayer(ben, (roundIndex) => ({ reactionMs: benReactionsMs[roundIndex % 4] }));
-  await playToEnd();
+  await finishMatch();
   expect(getMatch(ada).game).toMatchObject({
     scores: { host: 6, guest: 7 },
     previousRound: { index: 24 },

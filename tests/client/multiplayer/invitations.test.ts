@@ -38,7 +38,7 @@ async function sendRawInvite(fields: object) {
   await world.clock.advance(DELIVERY_MS);
 }
 
-async function inviteAndDecline() {
+async function declineNewInvitation() {
   await world.deliverInvitation(ada, ben);
   ben.account.multiplayer.incoming.declineInvitation('declined');
   await world.clock.advance(DELIVERY_MS);
@@ -59,12 +59,12 @@ describe('an invitation', () => {
   });
 
   it('reports a decline to its sender', async () => {
-    await inviteAndDecline();
+    await declineNewInvitation();
     expect(getSentStatus(ada)).toBe('declined');
   });
 
   it('leaves no link open after a decline', async () => {
-    await inviteAndDecline();
+    await declineNewInvitation();
     expect(ada.fakes.bluetooth.getLinkCount()).toBe(0);
   });
 
@@ -118,7 +118,7 @@ describe('an invitation', () => {
     },
   );
 
-  it.each(['startMatch', 'deliverInvitation'])('gets busy from a phone after %s', async (step) => {
+  it.each(['startMatch', 'deliverInvitation'])('fails with status busy after %s', async (step) => {
     const cleo = await world.startDiscoverablePhone('Cleo');
     await world.clock.advance(8_000);
     await world[step](ada, ben);
@@ -160,7 +160,7 @@ describe('two people who invite each other', () => {
   });
 });
 
-describe('unwanted invitations', () => {
+describe('unsolicited invitations', () => {
   it('are not shown from a blocked user', async () => {
     await blockUser(ben.account, { peerUserId: 'ada', displayName: 'Ada' });
     await world.deliverInvitation(ada, ben);
@@ -185,11 +185,11 @@ describe('unwanted invitations', () => {
 
   describe('after two declines', () => {
     beforeEach(async () => {
-      await inviteAndDecline();
-      await inviteAndDecline();
+      await declineNewInvitation();
+      await declineNewInvitation();
     });
 
-    it('get busy without being shown', async () => {
+    it('fail with status busy without being shown', async () => {
       await world.deliverInvitation(ada, ben);
       expect([getSentStatus(ada), getReceivedInvitation(ben)]).toEqual(['busy', undefined]);
     });

@@ -28,7 +28,7 @@ const MIN_VOLUME = 0.1;
 const MIN_PULSES_PER_SECOND = 0.6;
 const MAX_PULSES_PER_SECOND = 2.8;
 /** The firefly slows down within this distance of a touch. */
-const TOUCH_BRAKING_DISTANCE = 70;
+const TOUCH_DECELERATION_DISTANCE = 70;
 
 export const chimeNightSchema = endlessGameSchema.extend({
   elapsedSeconds: z.number(),
@@ -95,7 +95,10 @@ export function getChimeVolumes(night: ChimeNight): { left: number; right: numbe
 export function getTouchSteering(night: ChimeNight, touch: FieldPoint): FieldPoint {
   'worklet';
   const direction = getFieldDirection(night.firefly, touch);
-  const strength = Math.min(1, getFieldDistance(night.firefly, touch) / TOUCH_BRAKING_DISTANCE);
+  const strength = Math.min(
+    1,
+    getFieldDistance(night.firefly, touch) / TOUCH_DECELERATION_DISTANCE,
+  );
   return { x: direction.x * strength, y: direction.y * strength };
 }
 
@@ -106,10 +109,10 @@ export function stepChimeNight(
   stepSeconds: number,
 ): ChimeNight {
   'worklet';
-  const response = 1 - Math.exp(-STEERING_RATE_PER_SECOND * stepSeconds);
+  const smoothingFactor = 1 - Math.exp(-STEERING_RATE_PER_SECOND * stepSeconds);
   const velocity = {
-    x: night.velocity.x + (steering.x * MAX_SPEED - night.velocity.x) * response,
-    y: night.velocity.y + (steering.y * MAX_SPEED - night.velocity.y) * response,
+    x: night.velocity.x + (steering.x * MAX_SPEED - night.velocity.x) * smoothingFactor,
+    y: night.velocity.y + (steering.y * MAX_SPEED - night.velocity.y) * smoothingFactor,
   };
   const firefly = clampToField(
     {

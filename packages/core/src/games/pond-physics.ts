@@ -25,7 +25,7 @@ const DRAG_PER_SECOND = 1.3;
 /** The bank pushes a leaf back out of this margin, which leaves room to tap behind it. */
 const BANK_MARGIN = 36;
 const BANK_STIFFNESS = 3;
-const DOCKING_RATE_PER_SECOND = 4;
+const CENTERING_RATE_PER_SECOND = 4;
 
 function getRippleAcceleration(ripple: PondRipple, leaf: PondLeaf): FieldPoint {
   'worklet';
@@ -41,9 +41,11 @@ function getRippleAcceleration(ripple: PondRipple, leaf: PondLeaf): FieldPoint {
 function getLeafAcceleration(pond: Pond, leaf: PondLeaf): FieldPoint {
   'worklet';
   const currentRadians = pond.elapsedSeconds / 2 + (leaf.x + leaf.y) / 120;
-  const openWater = clampToField(leaf, BANK_MARGIN);
-  let x = CURRENT_ACCELERATION * Math.cos(currentRadians) + BANK_STIFFNESS * (openWater.x - leaf.x);
-  let y = CURRENT_ACCELERATION * Math.sin(currentRadians) + BANK_STIFFNESS * (openWater.y - leaf.y);
+  const clampedPosition = clampToField(leaf, BANK_MARGIN);
+  let x =
+    CURRENT_ACCELERATION * Math.cos(currentRadians) + BANK_STIFFNESS * (clampedPosition.x - leaf.x);
+  let y =
+    CURRENT_ACCELERATION * Math.sin(currentRadians) + BANK_STIFFNESS * (clampedPosition.y - leaf.y);
   for (const ripple of pond.ripples) {
     const acceleration = getRippleAcceleration(ripple, leaf);
     x += acceleration.x;
@@ -69,9 +71,9 @@ function moveDriftingLeaf(pond: Pond, leaf: PondLeaf, stepSeconds: number): Pond
   return { x, y, velocity, angleRadians: leaf.angleRadians + spinRadians, padIndex: null };
 }
 
-function moveDockedLeaf(leaf: PondLeaf, pad: FieldCircle, stepSeconds: number): PondLeaf {
+function centerLeafOnPad(leaf: PondLeaf, pad: FieldCircle, stepSeconds: number): PondLeaf {
   'worklet';
-  const fraction = 1 - Math.exp(-DOCKING_RATE_PER_SECOND * stepSeconds);
+  const fraction = 1 - Math.exp(-CENTERING_RATE_PER_SECOND * stepSeconds);
   return {
     ...leaf,
     x: leaf.x + (pad.x - leaf.x) * fraction,
@@ -83,7 +85,9 @@ export function stepPond(pond: Pond, stepSeconds: number): Pond {
   'worklet';
   const leaves = pond.leaves.map((leaf) => {
     const pad = leaf.padIndex === null ? undefined : pond.pads[leaf.padIndex];
-    return pad ? moveDockedLeaf(leaf, pad, stepSeconds) : moveDriftingLeaf(pond, leaf, stepSeconds);
+    return pad
+      ? centerLeafOnPad(leaf, pad, stepSeconds)
+      : moveDriftingLeaf(pond, leaf, stepSeconds);
   });
   pond.pads.forEach((pad, padIndex) => {
     if (isPadBloomed(leaves, padIndex)) return;

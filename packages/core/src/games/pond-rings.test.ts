@@ -21,7 +21,7 @@ const createLeaf = (x: number, y: number) => ({
   angleRadians: 0,
   padIndex: null,
 });
-const createOpenPond = (fields: Partial<Pond> = {}): Pond => ({
+const createPondWithOneLeaf = (fields: Partial<Pond> = {}): Pond => ({
   ...createPond(1, 1),
   pads: [],
   leaves: [createLeaf(180, 270)],
@@ -65,26 +65,26 @@ function applyRandomInputs(inputCount: number) {
 }
 
 it('pushes a leaf away from a tap', () => {
-  const pond = simulatePond(addPondRipple(createOpenPond(), { x: 150, y: 270 }), 2);
+  const pond = simulatePond(addPondRipple(createPondWithOneLeaf(), { x: 150, y: 270 }), 2);
   expect(pond.leaves[0].x).toBeGreaterThan(210);
 });
 
 it('pushes a leaf equally far at 30 and at 120 frames a second', () => {
-  const pond = addPondRipple(createOpenPond(), { x: 150, y: 270 });
+  const pond = addPondRipple(createPondWithOneLeaf(), { x: 150, y: 270 });
   const difference =
     simulatePond(pond, 2, 1 / 30).leaves[0].x - simulatePond(pond, 2, 1 / 120).leaves[0].x;
   expect(Math.abs(difference)).toBeLessThan(3);
 });
 
 it('does not push a leaf beyond the reach of the ripple', () => {
-  const pond = createOpenPond();
+  const pond = createPondWithOneLeaf();
   expect(simulatePond(addPondRipple(pond, { x: 180, y: 0 }), 2).leaves).toEqual(
     simulatePond(pond, 2).leaves,
   );
 });
 
 it('gives a pad only one of two leaves that arrive together', () => {
-  const pond = createOpenPond({
+  const pond = createPondWithOneLeaf({
     pads: [{ x: 180, y: 270, radius: 30 }],
     leaves: [createLeaf(170, 270), createLeaf(190, 270)],
   });
@@ -92,11 +92,14 @@ it('gives a pad only one of two leaves that arrive together', () => {
 });
 
 it('keeps a leaf out of a rock', () => {
-  const pond = stepPond(createOpenPond({ rocks: [{ x: 200, y: 270, radius: 20 }] }), STEP_SECONDS);
+  const pond = stepPond(
+    createPondWithOneLeaf({ rocks: [{ x: 200, y: 270, radius: 20 }] }),
+    STEP_SECONDS,
+  );
   expect(pond.leaves[0].x).toBeCloseTo(166);
 });
 
-it('generates 100 ponds that tapping brings to full bloom', () => {
+it('generates 100 ponds that taps can complete', () => {
   for (let seed = 0; seed < 100; seed += 1) {
     const pond = playPond(createPond(seed, 1 + (seed % 12)));
     expect(isLevelComplete(getPondProgress(pond)), `seed ${seed}`).toBe(true);

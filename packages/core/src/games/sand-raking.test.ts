@@ -12,14 +12,14 @@ import {
   type SandGarden,
 } from './sand-raking';
 
-const rakeThrough = (garden: SandGarden, points: FieldPoint[]) =>
+const drawFurrow = (garden: SandGarden, points: FieldPoint[]) =>
   liftRake(points.reduce(moveRake, garden));
 
-function tendGarden(garden: SandGarden) {
+function completeGarden(garden: SandGarden) {
   return [
     ...garden.stones.map((stone) => stone.markers),
     ...garden.leaves.map((leaf) => [leaf]),
-  ].reduce(rakeThrough, garden);
+  ].reduce(drawFurrow, garden);
 }
 
 function applyRandomInputs(inputCount: number, liftPercent: number) {
@@ -42,12 +42,12 @@ it('creates another layout for the next level', () => {
 
 it('circles a stone once the rake has gone all the way around it', () => {
   const garden = createSandGarden(1, 1);
-  expect(isStoneCircled(rakeThrough(garden, garden.stones[0].markers).stones[0])).toBe(true);
+  expect(isStoneCircled(drawFurrow(garden, garden.stones[0].markers).stones[0])).toBe(true);
 });
 
 it('does not circle a stone after half of the way', () => {
   const garden = createSandGarden(1, 1);
-  expect(isStoneCircled(rakeThrough(garden, garden.stones[0].markers.slice(0, 7)).stones[0])).toBe(
+  expect(isStoneCircled(drawFurrow(garden, garden.stones[0].markers.slice(0, 7)).stones[0])).toBe(
     false,
   );
 });
@@ -58,7 +58,7 @@ it('sweeps a leaf that lies between two distant touches', () => {
     stones: [],
     leaves: [{ x: 180, y: 100, radius: 15, isSwept: false }],
   };
-  const rakedGarden = rakeThrough(garden, [
+  const rakedGarden = drawFurrow(garden, [
     { x: 0, y: 100 },
     { x: 360, y: 100 },
   ]);
@@ -67,7 +67,7 @@ it('sweeps a leaf that lies between two distant touches', () => {
 
 it('bends a furrow around a stone', () => {
   const stone = { x: 180, y: 100, radius: 30, markers: [] };
-  const garden = rakeThrough({ ...createSandGarden(1, 1), stones: [stone] }, [
+  const garden = drawFurrow({ ...createSandGarden(1, 1), stones: [stone] }, [
     { x: 0, y: 110 },
     { x: 360, y: 110 },
   ]);
@@ -76,13 +76,13 @@ it('bends a furrow around a stone', () => {
 });
 
 it('keeps the progress when the sand is smoothed', () => {
-  const garden = smoothSand(tendGarden(createSandGarden(1, 1)));
+  const garden = smoothSand(completeGarden(createSandGarden(1, 1)));
   expect(getSandProgress(garden)).toEqual({ completedCount: 5, totalCount: 5 });
 });
 
 it('generates 1,000 gardens that can be completed', () => {
   for (let seed = 0; seed < 1_000; seed += 1) {
-    const garden = tendGarden(createSandGarden(seed, 1 + (seed % 20)));
+    const garden = completeGarden(createSandGarden(seed, 1 + (seed % 20)));
     expect(isLevelComplete(getSandProgress(garden)), `seed ${seed}`).toBe(true);
   }
 });
@@ -95,6 +95,6 @@ it.each([0, 5, 50])(
 );
 
 it('still draws a furrow after 10,000 random inputs', () => {
-  const garden = rakeThrough(liftRake(applyRandomInputs(10_000, 50)), [{ x: 0, y: 0 }]);
+  const garden = drawFurrow(liftRake(applyRandomInputs(10_000, 50)), [{ x: 0, y: 0 }]);
   expect(garden.furrows.at(-1).points).toEqual([{ x: 0, y: 0 }]);
 });

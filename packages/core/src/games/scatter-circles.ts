@@ -37,12 +37,16 @@ function findFreeCircle(
     return { circle, gap: getSmallestGap(circle, others) };
   }
 
-  let best = createCandidate();
-  for (let index = 1; index < CANDIDATE_COUNT && best.gap < options.preferredGap; index += 1) {
+  let bestCandidate = createCandidate();
+  for (
+    let index = 1;
+    index < CANDIDATE_COUNT && bestCandidate.gap < options.preferredGap;
+    index += 1
+  ) {
     const candidate = createCandidate();
-    if (candidate.gap > best.gap) best = candidate;
+    if (candidate.gap > bestCandidate.gap) bestCandidate = candidate;
   }
-  return best.circle;
+  return bestCandidate.circle;
 }
 
 /** Best-candidate sampling: spreads circles over the field in bounded time. */

@@ -23,7 +23,7 @@ export interface DuelRoundState {
 }
 
 /** Times Odd Shape Duel's rounds on this phone's clock alone, so link latency decides nothing. */
-export interface DuelRounds {
+interface DuelRounds {
   store: StoreApi<DuelRoundState>;
   /** Runs rounds until the result is called. Stopping in `search` reports that round as untapped. */
   startRounds(): Unsubscribe;
@@ -72,7 +72,7 @@ export function createDuelRounds(clock: Clock, session: MatchSession): DuelRound
     session.submitAction({ type: 'reportTap', roundIndex: round.index, tap });
   }
 
-  function revealIfScored() {
+  function revealScoredRound() {
     const { previousRound, isFinished } = getDuel(session);
     if (previousRound?.index !== store.getState().round.index) return;
     if (!isFinished) replaceTimer(() => runCountdown(), REVEAL_DURATION_MS);
@@ -83,7 +83,7 @@ export function createDuelRounds(clock: Clock, session: MatchSession): DuelRound
     if (session.store.getState().status !== 'connected') return cancelTimer?.();
     const { phase } = store.getState();
     if (phase === 'search') scheduleDeadline();
-    if (phase === 'wait') revealIfScored();
+    if (phase === 'wait') revealScoredRound();
     if (phase === 'finished' && !getDuel(session).isFinished) runCountdown();
   }
 

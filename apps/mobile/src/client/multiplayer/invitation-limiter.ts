@@ -7,7 +7,7 @@ const MAX_COUNT_PER_SENDER = 2;
 const MAX_TOTAL_COUNT = 5;
 
 /** Limits how often invitations that the user does not accept can interrupt them. */
-export interface InvitationLimiter {
+interface InvitationLimiter {
   /** Counts the invitation and returns true, unless it exceeds a limit. */
   admitInvitation(senderUserId: string): boolean;
   /** Call this when the user chooses to play with the sender. */

@@ -37,14 +37,14 @@ export function startMultiplayer(account: AccountContext, nearby: Nearby): Multi
     store.setState(({ sessionCount }) => ({ session, sessionCount: sessionCount + 1 }));
   }
 
-  function getPendingOutgoing() {
+  function getPendingSentInvitation() {
     const { invitation } = outgoing.store.getState();
     return invitation && isInvitationPending(invitation) ? invitation : undefined;
   }
 
   function isBusy() {
     return (
-      getPendingOutgoing() !== undefined ||
+      getPendingSentInvitation() !== undefined ||
       incoming.store.getState().invitation !== undefined ||
       store.getState().session?.store.getState().status === 'connected'
     );
@@ -59,7 +59,7 @@ export function startMultiplayer(account: AccountContext, nearby: Nearby): Multi
   }
 
   async function handleInvite(session: MessageSession, message: GameInviteMessage) {
-    const ownInvitation = getPendingOutgoing();
+    const ownInvitation = getPendingSentInvitation();
     if (ownInvitation?.opponent.userId === message.userId) {
       // When both invitations were sent, both phones keep the one from the lower userId.
       if (ownInvitation.status === 'waiting' && account.userId < message.userId) return;

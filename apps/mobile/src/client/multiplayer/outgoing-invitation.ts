@@ -13,7 +13,7 @@ import { startMatchSession, type MatchSession } from './match-session';
 /** Covers every retry. A single connect can take 8 s. */
 const CONNECT_TIMEOUT_MS = 12_000;
 
-export type InvitationFailure = GameDeclineReason | 'busy' | 'unreachable';
+type InvitationFailure = GameDeclineReason | 'busy' | 'unreachable';
 
 export interface SentInvitation extends GameInvitation {
   status: 'connecting' | 'waiting' | InvitationFailure;
@@ -72,7 +72,7 @@ export function createOutgoingInvitation(
     store.setState({ invitation: { ...invitation, status: 'waiting' } });
   }
 
-  async function connectAndInvite(invitation: GameInvitation, signal: AbortSignal) {
+  async function deliverInvitation(invitation: GameInvitation, signal: AbortSignal) {
     const releaseScan = nearby.discovery.scan.retain();
     try {
       const session = await retryOnLinkError(clock, signal, () =>
@@ -95,7 +95,7 @@ export function createOutgoingInvitation(
       abortInvitation = () => controller.abort();
       scheduleFailure({ ...invitation, status: 'unreachable' }, CONNECT_TIMEOUT_MS);
       store.setState({ invitation: { ...invitation, status: 'connecting' } });
-      void connectAndInvite(invitation, controller.signal);
+      void deliverInvitation(invitation, controller.signal);
     },
   };
 }

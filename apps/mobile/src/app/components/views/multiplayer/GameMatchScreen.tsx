@@ -1,8 +1,8 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { MatchSession } from '../../../../client/multiplayer/match-session';
 import { useAccount } from '../../../providers/contexts';
+import { KeepAwake } from '../arcade/frame/KeepAwake';
 import { BoxClaimMatch } from './box-claim/BoxClaimMatch';
 import { OddShapeDuelMatch } from './odd-shape-duel/OddShapeDuelMatch';
 
@@ -19,6 +19,7 @@ function Match({ session }: { session: MatchSession }) {
 
   return (
     <>
+      {/* A phone that locks during the opponent's turn would end the game. */}
       {status === 'connected' && !game.isFinished && <KeepAwake />}
       {game.gameId === 'boxClaim' ? (
         <BoxClaimMatch session={session} game={game} />
@@ -27,10 +28,4 @@ function Match({ session }: { session: MatchSession }) {
       )}
     </>
   );
-}
-
-/** A phone that locks during the opponent's turn would end the game. */
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }

@@ -7,7 +7,6 @@ import {
   type ChimeNight,
   type FieldPoint,
 } from '@wellmet/core';
-import { useKeepAwake } from 'expo-keep-awake';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -25,12 +24,11 @@ import { useToast } from '../../../../providers/ToastProvider';
 import { chimeColors } from '../../../../theme/chime-finder-colors';
 import { IconButton } from '../../../ui/buttons/IconButton';
 import { EndlessGameFrame, type PausePrompt } from '../frame/EndlessGameFrame';
-import { playHaptic } from '../frame/game-haptics';
 import { GameBoard } from '../frame/GameBoard';
+import { KeepAwake } from '../frame/KeepAwake';
 import { useGamePause } from '../frame/use-game-pause';
 import { useGamePreference } from '../frame/use-game-preference';
 import { useGameSounds } from '../frame/use-game-sounds';
-import { useOnIncrease } from '../frame/use-on-increase';
 import { useSimulatedGame } from '../frame/use-simulated-game';
 import { CHIME_FINDER } from '../game-descriptions';
 import { ChimeBackdrop } from './chime-pictures';
@@ -53,12 +51,6 @@ const CALIBRATION_PROMPT: PausePrompt = {
 function getHint(isTiltAvailable: boolean, isMuted: boolean): string {
   if (!isTiltAvailable) return 'No tilt on this phone. Touch the sky to steer.';
   return isMuted ? 'Sound is off. Follow the blue waves.' : CHIME_FINDER.hint;
-}
-
-/** Tilting involves no touch, so the screen would otherwise lock during play. */
-function ScreenWakeLock() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
 }
 
 export function ChimeFinderScreen() {
@@ -93,10 +85,6 @@ export function ChimeFinderScreen() {
   const isSearching = !isLevelComplete(progress);
 
   useChimeCues(liveGame, sounds, isAidEnabled);
-  useOnIncrease(progress.completedCount, () => {
-    sounds.playEffect('chimeFound');
-    playHaptic('medium');
-  });
 
   function recalibrateTilt() {
     calibrateTilt();
@@ -111,6 +99,7 @@ export function ChimeFinderScreen() {
       pause={pause}
       pausePrompt={CALIBRATION_PROMPT}
       sounds={sounds}
+      goalSound="chimeFound"
       hint={getHint(isTiltAvailable, isMuted)}
       backdrop={<ChimeBackdrop />}
       celebrationColors={chimeColors.celebration}
@@ -134,7 +123,8 @@ export function ChimeFinderScreen() {
       }
       onNextLevel={startNextLevel}
     >
-      {pause.isRunning && isSearching && <ScreenWakeLock />}
+      {/* Tilting involves no touch, so the screen would otherwise lock during play. */}
+      {pause.isRunning && isSearching && <KeepAwake />}
       <GameBoard {...GAME_FIELD} level={snapshot.level}>
         <NightSky night={snapshot} liveNight={liveGame} touch={touch} isAidEnabled={isAidEnabled} />
       </GameBoard>

@@ -3,6 +3,7 @@ import { isLevelComplete, type LevelProgress } from '@wellmet/core';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { SoundEffectName } from '../../../../../client/services/audio-player';
 import { spacing } from '../../../../theme';
 import { Button } from '../../../ui/buttons/Button';
 import { IconButton } from '../../../ui/buttons/IconButton';
@@ -34,8 +35,10 @@ interface EndlessGameFrameProps {
   progress: LevelProgress;
   pause: GamePause;
   pausePrompt?: PausePrompt;
-  /** Must include `levelCompleted`. */
+  /** Must include `levelCompleted` and `goalSound`. */
   sounds: GameSounds;
+  /** Played, with a haptic tap, for each goal that is met. */
+  goalSound?: SoundEffectName;
   /** Replaces the description's hint. */
   hint?: string;
   backdrop: ReactNode;
@@ -54,6 +57,7 @@ export function EndlessGameFrame({
   pause,
   pausePrompt = DEFAULT_PAUSE_PROMPT,
   sounds,
+  goalSound,
   hint = description.hint,
   backdrop,
   celebrationColors,
@@ -66,6 +70,14 @@ export function EndlessGameFrame({
   const [celebratedLevel, setCelebratedLevel] = useState<number>();
   const { completedCount, totalCount } = progress;
   const isComplete = isLevelComplete(progress);
+  const progressText = `${completedCount} of ${totalCount} ${description.goalName}`;
+
+  useOnIncrease(completedCount, () => {
+    AccessibilityInfo.announceForAccessibility(progressText);
+    if (!goalSound) return;
+    sounds.playEffect(goalSound);
+    playHaptic('medium');
+  });
 
   useOnIncrease(isComplete ? 1 : 0, () => {
     setCelebratedLevel(level);
@@ -77,7 +89,7 @@ export function EndlessGameFrame({
   return (
     <GameFrame
       title={description.title}
-      status={`${description.levelName} ${level} · ${completedCount} of ${totalCount} ${description.goalName}`}
+      status={`${description.levelName} ${level} · ${progressText}`}
       hint={isComplete ? description.completionMessage : hint}
       backdrop={backdrop}
       toolbar={

@@ -7,11 +7,9 @@ import { useConfirm } from '../../../../providers/ConfirmProvider';
 import { pebbleColors } from '../../../../theme/pebble-sorting-colors';
 import { IconButton } from '../../../ui/buttons/IconButton';
 import { EndlessGameFrame } from '../frame/EndlessGameFrame';
-import { playHaptic } from '../frame/game-haptics';
 import { GameBoard } from '../frame/GameBoard';
 import { useGamePause } from '../frame/use-game-pause';
 import { useGameSounds } from '../frame/use-game-sounds';
-import { useOnIncrease } from '../frame/use-on-increase';
 import { PEBBLE_SORTING } from '../game-descriptions';
 import { JarShelves } from './JarShelves';
 import { PebbleBackdrop } from './pebble-pictures';
@@ -33,11 +31,6 @@ export function PebbleSortingScreen() {
   const progress = getPebbleProgress(puzzle);
   const hasMoved = puzzle.history.length > 0;
 
-  useOnIncrease(progress.completedCount, () => {
-    sounds.playEffect('jarSorted');
-    playHaptic('medium');
-  });
-
   async function confirmRestart() {
     const isConfirmed = await requestConfirmation({
       title: 'Start this shelf again?',
@@ -54,6 +47,7 @@ export function PebbleSortingScreen() {
       progress={progress}
       pause={pause}
       sounds={sounds}
+      goalSound="jarSorted"
       hint={selection.hint}
       backdrop={<PebbleBackdrop />}
       celebrationColors={pebbleColors.celebration}

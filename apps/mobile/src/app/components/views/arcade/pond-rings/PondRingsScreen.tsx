@@ -4,11 +4,9 @@ import type { SoundSet } from '../../../../../client/services/audio-player';
 import { pondColors } from '../../../../theme/pond-rings-colors';
 import { getVariant } from '../art/get-variant';
 import { EndlessGameFrame } from '../frame/EndlessGameFrame';
-import { playHaptic } from '../frame/game-haptics';
 import { GameBoard } from '../frame/GameBoard';
 import { useGamePause } from '../frame/use-game-pause';
 import { useGameSounds } from '../frame/use-game-sounds';
-import { useOnIncrease } from '../frame/use-on-increase';
 import { useSimulatedGame } from '../frame/use-simulated-game';
 import { POND_RINGS } from '../game-descriptions';
 import { PondBackdrop } from './pond-pictures';
@@ -26,21 +24,16 @@ export function PondRingsScreen() {
     getProgress: getPondProgress,
     isRunning: pause.isRunning,
   });
-  const progress = getPondProgress(snapshot);
   const lotusColors = getVariant(pondColors.lotuses, snapshot.level - 1);
-
-  useOnIncrease(progress.completedCount, () => {
-    sounds.playEffect('flowerBloomed');
-    playHaptic('medium');
-  });
 
   return (
     <EndlessGameFrame
       description={POND_RINGS}
       level={snapshot.level}
-      progress={progress}
+      progress={getPondProgress(snapshot)}
       pause={pause}
       sounds={sounds}
+      goalSound="flowerBloomed"
       backdrop={<PondBackdrop />}
       celebrationColors={lotusColors}
       onNextLevel={startNextLevel}

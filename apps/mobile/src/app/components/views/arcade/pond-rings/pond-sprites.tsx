@@ -69,14 +69,14 @@ export function DriftingLeafSprite({
   leaf,
 }: PondSpriteProps & { leaf: PondLeaf }) {
   const scale = useBoardScale();
-  const dockingProgress = useTransitionProgress(leaf.padIndex !== null, {
+  const fadeProgress = useTransitionProgress(leaf.padIndex !== null, {
     durationMs: 700,
     delayMs: 250,
   });
   const driftStyle = useAnimatedStyle(() => {
     const { x, y, angleRadians } = livePond.get().leaves[index] ?? leaf;
     return {
-      opacity: 1 - dockingProgress.get(),
+      opacity: 1 - fadeProgress.get(),
       transform: [
         { translateX: x * scale },
         { translateY: y * scale },
@@ -109,7 +109,7 @@ export function LilyPadSprite({
   const bloomStyle = useBloomStyle(isBloomed, { durationMs: 1_300, delayMs: 200 });
   const swayStyle = useAnimatedStyle(() => {
     const { elapsedSeconds, ripples } = livePond.get();
-    const lift = ripples.reduce((sum, ripple) => {
+    const rippleHeight = ripples.reduce((sum, ripple) => {
       const ageFraction = ripple.ageSeconds / RIPPLE_DURATION_SECONDS;
       const frontDistance = Math.abs(
         getFieldDistance(ripple, pad) - ageFraction * RIPPLE_MAX_RADIUS,
@@ -119,7 +119,7 @@ export function LilyPadSprite({
     return {
       transform: [
         { rotate: `${amplitude * 7 * Math.sin(elapsedSeconds / 2 + index)}deg` },
-        { scale: 1 + amplitude * 0.1 * lift },
+        { scale: 1 + amplitude * 0.1 * rippleHeight },
       ],
     };
   });

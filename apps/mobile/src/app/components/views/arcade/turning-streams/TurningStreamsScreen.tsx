@@ -4,7 +4,6 @@ import {
   getWaterDistances,
   turnStreamTile,
 } from '@wellmet/core';
-import { AccessibilityInfo } from 'react-native';
 import { SAVED_STREAM_PUZZLE } from '../../../../../client/games/saved-games';
 import type { SoundSet } from '../../../../../client/services/audio-player';
 import { streamColors } from '../../../../theme/turning-streams-colors';
@@ -27,16 +26,8 @@ export function TurningStreamsScreen() {
   const pause = useGamePause();
   const sounds = useGameSounds(SOUND_SET, pause.isRunning);
   const [puzzle, setPuzzle] = useSavedGame(SAVED_STREAM_PUZZLE, pause.isRunning);
-  const progress = getStreamProgress(puzzle);
 
   useOnIncrease(getWaterDistances(puzzle).size, () => sounds.playEffect('waterFlowed'));
-  useOnIncrease(progress.completedCount, () => {
-    sounds.playEffect('flowerBloomed');
-    playHaptic('medium');
-    AccessibilityInfo.announceForAccessibility(
-      `${progress.completedCount} of ${progress.totalCount} flowers watered`,
-    );
-  });
 
   function turnTile(tileIndex: number) {
     const nextPuzzle = turnStreamTile(puzzle, tileIndex);
@@ -50,9 +41,10 @@ export function TurningStreamsScreen() {
     <EndlessGameFrame
       description={TURNING_STREAMS}
       level={puzzle.level}
-      progress={progress}
+      progress={getStreamProgress(puzzle)}
       pause={pause}
       sounds={sounds}
+      goalSound="flowerBloomed"
       backdrop={<StreamBackdrop />}
       celebrationColors={streamColors.celebration}
       onNextLevel={() => setPuzzle(createStreamPuzzle(puzzle.seed, puzzle.level + 1))}

@@ -14,13 +14,13 @@ import { BOX_BOARD_SIZE } from './box-layout';
 import { BoxClaimBoard } from './BoxClaimBoard';
 import { PlayerTile } from './PlayerTile';
 
-const SOUNDS: SoundSet = { effects: ['lineDrawn', 'boxClaimed', 'matchWon'] };
+const SOUND_SET: SoundSet = { effects: ['lineDrawn', 'boxClaimed', 'matchWon'] };
 const BACKDROP = <BoxClaimBackdrop />;
 const SCORE_TILE_SIZE = 16;
 
 export function BoxClaimMatch({ session, game }: { session: MatchSession; game: BoxClaim }) {
   const { match, status } = useStore(session.store);
-  const sounds = useGameSounds(SOUNDS, useIsGameVisible());
+  const sounds = useGameSounds(SOUND_SET, useIsGameVisible());
   const isPlaying = status === 'connected' && !game.isFinished;
   const isOwnTurn = isPlaying && game.currentPlayer === session.ownRole;
   const claimedBoxCount = game.scores.host + game.scores.guest;

@@ -7,7 +7,7 @@ import { AppText } from '../../../ui/elements/AppText';
 import { Avatar } from '../../../ui/elements/Avatar';
 import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
 
-/** On a shorter screen, the board needs all the height that it can get. */
+/** Below this window height, the compact card leaves more height for the board. */
 const MIN_HEIGHT_FOR_LARGE_CARD = 720;
 
 interface PlayerScoreProps {

@@ -16,7 +16,7 @@ import { DuelBackdrop } from './duel-pictures';
 import { DUEL_BOARD_SIZE, DuelBoard } from './DuelBoard';
 import { ScorePips } from './ScorePips';
 
-const SOUNDS: SoundSet = { effects: ['countdownTick', 'pointWon', 'pointLost', 'matchWon'] };
+const SOUND_SET: SoundSet = { effects: ['countdownTick', 'pointWon', 'pointLost', 'matchWon'] };
 const BACKDROP = <DuelBackdrop />;
 
 export function OddShapeDuelMatch({
@@ -28,7 +28,7 @@ export function OddShapeDuelMatch({
 }) {
   const { clock } = useServices();
   const isVisible = useIsGameVisible();
-  const sounds = useGameSounds(SOUNDS, isVisible);
+  const sounds = useGameSounds(SOUND_SET, isVisible);
   const [rounds] = useState(() => createDuelRounds(clock, session));
   const roundState = useStore(rounds.store);
   const { phase, round, remainingTickCount } = roundState;

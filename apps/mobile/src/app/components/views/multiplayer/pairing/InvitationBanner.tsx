@@ -14,7 +14,7 @@ import { playHaptic } from '../../arcade/frame/game-haptics';
 import { useGameSounds } from '../../arcade/frame/use-game-sounds';
 import { TWO_PLAYER_GAMES } from '../game-descriptions';
 
-const SOUNDS: SoundSet = { effects: ['invitation'] };
+const SOUND_SET: SoundSet = { effects: ['invitation'] };
 /** Keeps the header's buttons within reach. */
 const TOP_OFFSET = sizes.touchTarget + 2 * spacing.sm;
 
@@ -33,7 +33,7 @@ export function InvitationBanner({
   onOpenMenu,
 }: InvitationBannerProps) {
   const insets = useSafeAreaInsets();
-  const sounds = useGameSounds(SOUNDS, true);
+  const sounds = useGameSounds(SOUND_SET, true);
   const message = `wants to play ${TWO_PLAYER_GAMES[gameId].title}`;
 
   useEffect(() => {
