@@ -1,5 +1,6 @@
 import type { PlaceFields } from '@wellmet/core';
-import { updatePlace } from '../../../../client/places/update-place';
+import { useState } from 'react';
+import { savePlaceEdit } from '../../../../client/places/update-place';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useRecord } from '../../../hooks/use-records';
 import type { ScreenProps } from '../../../navigation/route-params';
@@ -11,20 +12,12 @@ import { PlaceFormFields } from './PlaceFormFields';
 import { usePlaceForm } from './use-place-form';
 
 export function PlaceEditorScreen({ navigation, route }: ScreenProps<'PlaceEditor'>) {
-  const { placeId } = route.params;
   const account = useAccount();
-  const { control, handleSubmit, dirtyFields, disableDiscardGuard, themeId } = usePlaceForm(
-    useRecord('places', placeId) ?? {},
-  );
+  const [initialPlace] = useState(useRecord('places', route.params.placeId));
+  const { control, handleSubmit, disableDiscardGuard, themeId } = usePlaceForm(initialPlace ?? {});
 
-  const savePlace = useAsyncAction(async ({ name, category, note }: PlaceFields) => {
-    // An unedited field keeps its stored value, which sync may have changed since the form opened.
-    await updatePlace(account, placeId, (place) => ({
-      ...place,
-      name: dirtyFields.name ? name : place.name,
-      category: dirtyFields.category ? category : place.category,
-      note: dirtyFields.note ? note : place.note,
-    }));
+  const savePlace = useAsyncAction(async (fields: PlaceFields) => {
+    if (initialPlace) await savePlaceEdit(account, initialPlace, fields);
     disableDiscardGuard();
     navigation.goBack();
   }, PLACE_ERROR_MESSAGES);

@@ -12,11 +12,5 @@ export function usePlaceForm({ name = '', category = 'other', note = '' }: Parti
   });
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const { themeId } = getCategoryStyle(useWatch({ control, name: 'category' }));
-  return {
-    control,
-    handleSubmit,
-    dirtyFields: formState.dirtyFields,
-    disableDiscardGuard,
-    themeId,
-  };
+  return { control, handleSubmit, disableDiscardGuard, themeId };
 }
