@@ -3,7 +3,7 @@ import type { Connection, EventRecord } from '@wellmet/core';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Share from 'lucide-react-native/icons/share';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
@@ -36,10 +36,13 @@ export function EventDirectory({
   const navigation = useNavigation();
   const isBrowsing = !selection.selectedIds && search.query === '';
 
-  function openConnection({ id }: Connection) {
-    Keyboard.dismiss();
-    navigation.navigate('ConnectionDetail', { connectionId: id });
-  }
+  const openConnection = useCallback(
+    ({ id }: Connection) => {
+      Keyboard.dismiss();
+      navigation.navigate('ConnectionDetail', { connectionId: id });
+    },
+    [navigation],
+  );
 
   function openHome() {
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));

@@ -1,12 +1,11 @@
 import { filterConnectionsByEvent, type Connection } from '@wellmet/core';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useRecords } from '../../../hooks/use-records';
 import { useVisibleConnections } from '../connections/use-visible-connections';
 
 /** The event's directory, in no particular order. */
 export function useEventConnections(eventId: string): readonly Connection[] {
-  // Deferred, so that typing a note on the screen above never waits for this filter.
-  const connections = useDeferredValue(useVisibleConnections());
+  const connections = useVisibleConnections();
   const meetups = useRecords('meetups');
   return useMemo(
     () => filterConnectionsByEvent(connections, meetups, eventId),

@@ -7,10 +7,12 @@ import type { ScreenProps } from '../../../navigation/route-params';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { CameraScanner } from '../../ui/elements/CameraScanner';
 import { Screen } from '../../ui/layout/Screen';
+import { useIdentifierIndex } from '../connections/use-identifier-index';
 import { ScanStatusPanel } from './ScanStatusPanel';
 import { useCodeReader } from './use-code-reader';
 
 export function ScannerScreen({ navigation }: ScreenProps<'Scanner'>) {
+  useIdentifierIndex();
   const { status, readCode, acceptPayload } = useCodeReader((payload) => {
     void selectionAsync();
     navigation.dispatch(StackActions.replace(QR_ROUTES[payload.type], { payload }));

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { createContactMatcher, type Contact } from '@wellmet/core';
+import { createContactMatcher, findMatchCandidates, type Contact } from '@wellmet/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useRecord } from '../../../hooks/use-records';
 import { useAccount } from '../../../providers/contexts';
@@ -14,7 +14,7 @@ export function useDuplicate(contact: Contact) {
   const [isRejected, setIsRejected] = useState(false);
   useFocusEffect(useCallback(() => setCandidates(connections.getAll()), [connections]));
   const match = useMemo(
-    () => createContactMatcher(candidates).findMatch(contact),
+    () => createContactMatcher(findMatchCandidates(candidates, contact)).findMatch(contact),
     [candidates, contact],
   );
 
