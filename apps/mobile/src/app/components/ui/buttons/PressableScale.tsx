@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   Animated,
   Pressable,
@@ -36,12 +36,16 @@ export function PressableScale({ style, onPress, ...pressableProps }: PressableS
     }).start();
   }
 
-  function interpolatePress(restValue: number, pressedValue: number) {
-    return pressProgress.interpolate({
-      inputRange: [0, 1],
-      outputRange: [restValue, pressedValue],
-    });
-  }
+  const restOpacity = pressableProps.disabled ? DISABLED_OPACITY : 1;
+  // A new interpolation would make Animated rebuild its native nodes on every render.
+  const pressStyle = useMemo(() => {
+    const interpolatePress = (restValue: number, pressedValue: number) =>
+      pressProgress.interpolate({ inputRange: [0, 1], outputRange: [restValue, pressedValue] });
+    return {
+      opacity: interpolatePress(restOpacity, PRESSED_OPACITY),
+      transform: [{ scale: interpolatePress(1, isMotionReduced ? 1 : motion.pressScale) }],
+    };
+  }, [pressProgress, restOpacity, isMotionReduced]);
 
   return (
     <AnimatedPressable
@@ -50,16 +54,7 @@ export function PressableScale({ style, onPress, ...pressableProps }: PressableS
       onPress={() => onPress()}
       onPressIn={() => animatePress(1)}
       onPressOut={() => animatePress(0)}
-      style={[
-        style,
-        {
-          opacity: interpolatePress(
-            pressableProps.disabled ? DISABLED_OPACITY : 1,
-            PRESSED_OPACITY,
-          ),
-          transform: [{ scale: interpolatePress(1, isMotionReduced ? 1 : motion.pressScale) }],
-        },
-      ]}
+      style={[style, pressStyle]}
     />
   );
 }
