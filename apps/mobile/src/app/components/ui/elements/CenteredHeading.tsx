@@ -22,4 +22,4 @@ export function CenteredHeading({ title, message }: CenteredHeadingProps) {
   );
 }
 
-const styles = StyleSheet.create({ container: { alignSelf: 'stretch', gap: spacing.xs } });
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch', gap: spacing.sm } });

@@ -4,7 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { formatDate } from '../../../formatting/dates';
 import { useRecord, useRecords } from '../../../hooks/use-records';
-import { colors, sizes } from '../../../theme';
+import { MAX_PINNED_FONT_SCALE, colors, sizes } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { Avatar } from '../../ui/elements/Avatar';
 import { EmptyState } from '../../ui/elements/EmptyState';
@@ -29,7 +29,12 @@ export function BlockedPeopleScreen() {
         />
       ) : (
         <>
-          <AppText variant="small" tone="muted" isCentered>
+          <AppText
+            variant="small"
+            tone="muted"
+            isCentered
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+          >
             They aren’t told. Tap a name to unblock or report.
           </AppText>
           <RowList

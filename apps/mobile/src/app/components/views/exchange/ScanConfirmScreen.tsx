@@ -4,9 +4,10 @@ import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 import { useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import type { ScreenProps } from '../../../navigation/route-params';
-import { colors } from '../../../theme';
+import { colors, MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
+import { MaxFontScaleContext } from '../../ui/elements/AppText';
 import { Avatar } from '../../ui/elements/Avatar';
 import { Banner } from '../../ui/elements/Banner';
 import { CameraScanner } from '../../ui/elements/CameraScanner';
@@ -69,18 +70,21 @@ export function ScanConfirmScreen({ navigation, route }: ScreenProps<'ScanConfir
         </>
       }
     >
-      {bluetoothProblem && <Banner tone="warning" {...bluetoothProblem} />}
-      {failure ? (
-        <Banner tone="error" title={failure.title} message={failure.message} />
-      ) : (
-        <ListRow
-          leading={<Avatar person={peer} dataUri={peer.thumbnailDataUri} size={48} />}
-          title={peer.displayName}
-          subtitle={isSwapping ? 'Swapping cards…' : 'Scan their code to confirm'}
-          maxLineCount={2}
-          trailing={isSwapping && <ActivityIndicator color={colors.text} />}
-        />
-      )}
+      {/* Larger text would push the camera off a small screen. */}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        {bluetoothProblem && <Banner tone="warning" {...bluetoothProblem} />}
+        {failure ? (
+          <Banner tone="error" title={failure.title} message={failure.message} />
+        ) : (
+          <ListRow
+            leading={<Avatar person={peer} dataUri={peer.thumbnailDataUri} size={48} />}
+            title={peer.displayName}
+            subtitle={isSwapping ? 'Swapping cards…' : 'Scan their code to confirm'}
+            maxLineCount={2}
+            trailing={isSwapping && <ActivityIndicator color={colors.text} />}
+          />
+        )}
+      </MaxFontScaleContext>
       <CameraScanner onScan={handleScan} />
       {isMenuOpen && (
         <SafetySheet

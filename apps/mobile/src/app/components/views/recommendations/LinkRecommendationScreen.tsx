@@ -3,6 +3,7 @@ import { linkRecommendation } from '../../../../client/recommendations/link-reco
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
+import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { Screen } from '../../ui/layout/Screen';
 import { ConnectionPicker } from '../connections/ConnectionPicker';
@@ -18,7 +19,12 @@ export function LinkRecommendationScreen({ navigation, route }: ScreenProps<'Lin
 
   return (
     <Screen title="Who is it?" isScrollable={false}>
-      <AppText variant="small" tone="muted" isCentered>
+      <AppText
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        variant="small"
+        tone="muted"
+        isCentered
+      >
         The recommendation will show on the person you pick. Their card stays as it is.
       </AppText>
       <ConnectionPicker connections={connections} onPick={linkConnection.run} />

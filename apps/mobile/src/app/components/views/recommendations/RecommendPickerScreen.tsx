@@ -2,6 +2,7 @@ import { isRecommendationTarget } from '@wellmet/core';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useMemo } from 'react';
 import type { ScreenProps } from '../../../navigation/route-params';
+import { MAX_PINNED_FONT_SCALE } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
 import { AppText } from '../../ui/elements/AppText';
 import { EmptyState } from '../../ui/elements/EmptyState';
@@ -49,7 +50,12 @@ export function RecommendPickerScreen({ navigation, route }: ScreenProps<'Recomm
   }
   return (
     <Screen title={title} isScrollable={false}>
-      <AppText variant="small" tone="muted" isCentered>
+      <AppText
+        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+        variant="small"
+        tone="muted"
+        isCentered
+      >
         {hint}
       </AppText>
       <ConnectionPicker
