@@ -95,6 +95,13 @@ describe('Delete all data', () => {
     expect(ada.screen.getByText('I am 18 or older')).toBeOnTheScreen();
   });
 
+  it('tells an Apple user that Apple will ask for a sign-in', async () => {
+    const { ada } = await launchAda();
+    ada.fakes.auth.isAppleUser = () => true;
+    await openSettingsRow(ada, 'Delete all data');
+    expect(ada.screen.getByText('Apple asks you to sign in')).toBeOnTheScreen();
+  });
+
   it('says that nothing was deleted when offline', async () => {
     const ada = await requestDeletion({ configure: goOffline });
     expect(ada.screen.getByText('Nothing was deleted')).toBeOnTheScreen();

@@ -32,7 +32,7 @@ const DELETION_FACTS: Fact[] = [
   },
   {
     icon: CreditCard,
-    title: 'Pro isn’t cancelled',
+    title: 'Pro isn’t canceled',
     text: 'If you subscribe, cancel in the App Store, or you’ll keep being charged.',
   },
 ];

@@ -8,6 +8,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
@@ -37,7 +38,7 @@ export const PRIVACY_SECTIONS: { title: string; facts: Fact[] }[] = [
     ],
   },
   {
-    title: 'To other people',
+    title: 'To other people and apps',
     facts: [
       {
         icon: Bluetooth,
@@ -57,12 +58,17 @@ export const PRIVACY_SECTIONS: { title: string; facts: Fact[] }[] = [
       {
         icon: QrCode,
         title: 'When you show a code or link',
-        text: 'Anyone who sees it can read it: the card details you chose, a place with its location, or a recommendation with that person’s name, role and links. Place, recommendation and swap codes include account IDs.',
+        text: 'Anyone who sees it can read it: the card details you chose, a place with its location and your message, or a recommendation with your reason and that person’s name, role and links. Place, recommendation and swap codes include account IDs.',
       },
       {
         icon: Share,
         title: 'When you use another app',
         text: 'An export includes your notes and goes only where you send it. Open in Maps passes on the place’s location. People you add to contacts follow your phone’s own contact sync.',
+      },
+      {
+        icon: ScanLine,
+        title: 'When you scan on Android',
+        text: 'The code reader is Google’s. It sends Google your phone’s model and usage statistics, never what the camera sees.',
       },
     ],
   },

@@ -11,6 +11,7 @@ export function SyncOfferBanner() {
   const account = useAccount();
   const syncState = useLocalValue(SYNC_STATE);
   const connectionCount = useRecords('connections').length;
+  const recoveredCount = useRecords('recoveredRecords').length;
   const dismiss = useAsyncAction(() => updateSyncState(account, { wasOffered: true }));
 
   function openSyncScreen() {
@@ -18,7 +19,9 @@ export function SyncOfferBanner() {
     void dismiss.run();
   }
 
-  if (!shouldOfferSync(syncState, connectionCount)) return null;
+  // Together with <SyncNotices>, the offer would fill a small screen.
+  const hasNotice = syncState.wasCloudCopyRemoved || recoveredCount > 0;
+  if (hasNotice || !shouldOfferSync(syncState, connectionCount)) return null;
   return (
     <Banner
       icon={CloudUpload}
