@@ -29,8 +29,8 @@ export function AccountNavigator() {
   return (
     <CardThemeContext value={cardTheme}>
       <NavigationContainer theme={navigationTheme}>
-        <ConfirmProvider>
-          <ToastProvider>
+        <ToastProvider>
+          <ConfirmProvider>
             <Stack.Navigator
               screenOptions={{
                 headerShown: false,
@@ -49,8 +49,8 @@ export function AccountNavigator() {
               )}
             </Stack.Navigator>
             {profile && <AccountListeners />}
-          </ToastProvider>
-        </ConfirmProvider>
+          </ConfirmProvider>
+        </ToastProvider>
       </NavigationContainer>
     </CardThemeContext>
   );
