@@ -1,3 +1,8 @@
+import { Dimensions } from 'react-native';
+
+// React Native's mock reports fontScale 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
+
 // Hermes has no Buffer. If @exodus/bytes finds Node's while it loads, it takes Expo's UTF-8-only
 // TextDecoder for Node's and throws.
 const nodeBuffer = globalThis.Buffer;
