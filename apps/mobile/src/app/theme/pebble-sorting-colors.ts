@@ -19,7 +19,7 @@ export const pebbleColors = {
     white: { body: ['#FFFFFF', '#C7C2BE'], mark: '#4D4750' },
     blue: { body: ['#6DB0FF', '#2455CC'], mark: '#EEF5FF' },
     green: { body: ['#BCE571', '#559A2E'], mark: '#1F4210' },
-    grey: { body: ['#858A99', '#3E4150'], mark: '#F1F2F7' },
+    gray: { body: ['#858A99', '#3E4150'], mark: '#F1F2F7' },
   },
   celebration: ['#FF9483', '#5FE0CF', '#FFE485', '#BC94F7'],
 } as const;

@@ -1,12 +1,10 @@
 import { memo, type ComponentType } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { colors, radii, spacing } from '../../../theme';
 import { PressableScale } from '../../ui/buttons/PressableScale';
 import { AppText } from '../../ui/elements/AppText';
 import { ProBadge } from '../billing/ProBadge';
-
-/** Above this text size, a title no longer fits half of a small screen. */
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 export interface GameTileProps {
   title: string;
@@ -18,8 +16,8 @@ export interface GameTileProps {
 }
 
 export function GameTile({ title, subtitle, Art, isWide, isLocked, onPress }: GameTileProps) {
-  const { fontScale } = useWindowDimensions();
-  const isFullWidth = isWide || fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
+  const isFullWidth = isWide || isTextLarge;
 
   return (
     <PressableScale

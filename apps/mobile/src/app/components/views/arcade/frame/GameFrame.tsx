@@ -8,14 +8,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IS_GAME_SOUND_MUTED } from '../../../../../client/games/game-preferences';
 import { useCardTheme } from '../../../../providers/contexts';
-import { colors, sizes, spacing } from '../../../../theme';
+import { colors, MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../../theme';
 import { IconButton } from '../../../ui/buttons/IconButton';
-import { AppText } from '../../../ui/elements/AppText';
+import { AppText, MaxFontScaleContext } from '../../../ui/elements/AppText';
 import { GradientBackground } from '../../../ui/layout/GradientBackground';
 import { useGamePreference } from './use-game-preference';
-
-/** A game cannot scroll, so larger text would take the board's space. */
-export const MAX_GAME_FONT_SCALE = 1.3;
 
 /** Darkens a backdrop behind the header and the hint, to keep their text legible. */
 const SCRIM_GRADIENT = {
@@ -52,55 +49,45 @@ export function GameFrame({ title, status, hint, backdrop, toolbar, children }: 
         {backdrop ?? <GradientBackground theme={theme} />}
         {backdrop ? <LinearGradient {...SCRIM_GRADIENT} style={StyleSheet.absoluteFill} /> : null}
       </View>
-      <View
-        style={[
-          styles.column,
-          { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm },
-        ]}
-      >
-        <View style={[styles.row, styles.header]}>
-          <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
-          <View style={styles.titles}>
-            <AppText
-              role="heading"
-              variant="subheading"
-              isCentered
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-            {status ? (
+      {/* A game cannot scroll, so larger text would shrink the board. */}
+      <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+        <View
+          style={[
+            styles.column,
+            { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.sm },
+          ]}
+        >
+          <View style={[styles.row, styles.header]}>
+            <IconButton icon={ChevronLeft} label="Back" onPress={navigation.goBack} />
+            <View style={styles.titles}>
               <AppText
-                variant="caption"
-                tone="muted"
+                role="heading"
+                variant="subheading"
                 isCentered
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+                adjustsFontSizeToFit
               >
-                {status}
+                {title}
               </AppText>
-            ) : null}
+              {status ? (
+                <AppText variant="caption" tone="muted" isCentered numberOfLines={1}>
+                  {status}
+                </AppText>
+              ) : null}
+            </View>
+            <IconButton
+              icon={isMuted ? VolumeX : Volume2}
+              label={isMuted ? 'Turn sound on' : 'Turn sound off'}
+              onPress={toggleMute}
+            />
           </View>
-          <IconButton
-            icon={isMuted ? VolumeX : Volume2}
-            label={isMuted ? 'Turn sound on' : 'Turn sound off'}
-            onPress={toggleMute}
-          />
+          <View style={styles.content}>{children}</View>
+          <AppText variant="caption" tone="muted" isCentered style={styles.hint}>
+            {hint}
+          </AppText>
+          {toolbar ? <View style={styles.row}>{toolbar}</View> : null}
         </View>
-        <View style={styles.content}>{children}</View>
-        <AppText
-          variant="caption"
-          tone="muted"
-          isCentered
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-          style={styles.hint}
-        >
-          {hint}
-        </AppText>
-        {toolbar ? <View style={styles.row}>{toolbar}</View> : null}
-      </View>
+      </MaxFontScaleContext>
     </View>
   );
 }
@@ -118,6 +105,6 @@ const styles = StyleSheet.create({
   // Sprites that leave the board pass under the header.
   header: { zIndex: 1, paddingVertical: spacing.sm },
   titles: { flex: 1 },
-  content: { flex: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.lg },
   hint: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

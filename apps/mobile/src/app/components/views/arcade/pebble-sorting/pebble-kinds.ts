@@ -18,7 +18,7 @@ const PEBBLE_KINDS: [PebbleKind, ...PebbleKind[]] = [
   { colorName: 'white', markPath: 'M0 -14L15 11H-15Z' },
   { colorName: 'blue', markPath: 'M-18 11L-10 -11M-4 11L4 -11M10 11L18 -11' },
   { colorName: 'green', markPath: 'M0 -15L17 0L0 15L-17 0Z' },
-  { colorName: 'grey', markPath: 'M3 -14A14 14 0 1 0 13 6A12 12 0 0 1 3 -14Z' },
+  { colorName: 'gray', markPath: 'M3 -14A14 14 0 1 0 13 6A12 12 0 0 1 3 -14Z' },
 ];
 
 export function getPebbleKind(pebbleId: number): PebbleKind {

@@ -2,7 +2,7 @@ import { BOX_GRID, type BoxGridDot, type BoxGridLine, type FieldPoint } from '@w
 
 /** All in board units. */
 export const BOX_SIZE = 66;
-const BOARD_PADDING = 16;
+const BOARD_PADDING = 12;
 
 export const BOX_BOARD_SIZE = {
   width: BOX_GRID.columnCount * BOX_SIZE + 2 * BOARD_PADDING,

@@ -9,7 +9,7 @@ import { playerColors } from '../../../../theme/two-player-colors';
 import { AppText } from '../../../ui/elements/AppText';
 import { Celebration } from '../../arcade/frame/Celebration';
 import { playHaptic } from '../../arcade/frame/game-haptics';
-import { GameFrame, MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
+import { GameFrame } from '../../arcade/frame/GameFrame';
 import type { GameSounds } from '../../arcade/frame/use-game-sounds';
 import { useOnIncrease } from '../../arcade/frame/use-on-increase';
 import { TWO_PLAYER_GAMES } from '../game-descriptions';
@@ -119,7 +119,6 @@ function Headline({ text, color }: { text: string; color: string }) {
       isCentered
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
       style={[styles.fill, { color }]}
     >
       {text}

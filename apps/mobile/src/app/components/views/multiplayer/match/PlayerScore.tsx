@@ -5,7 +5,6 @@ import { applyOpacity, colors, radii, spacing } from '../../../../theme';
 import { playerColors } from '../../../../theme/two-player-colors';
 import { AppText } from '../../../ui/elements/AppText';
 import { Avatar } from '../../../ui/elements/Avatar';
-import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
 
 /** Below this window height, the compact card leaves more height for the board. */
 const MIN_HEIGHT_FOR_LARGE_CARD = 720;
@@ -42,17 +41,12 @@ export function PlayerScore({
     >
       <Avatar {...avatar} size={isLarge ? 44 : 32} />
       <View style={styles.text}>
-        <AppText
-          variant={isLarge ? 'smallStrong' : 'captionStrong'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        >
+        <AppText variant={isLarge ? 'smallStrong' : 'captionStrong'} numberOfLines={1}>
           {name}
         </AppText>
         <View style={styles.scoreRow}>
           <AppText
             variant={isLarge ? 'display' : 'heading'}
-            maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
             style={[!isLarge && styles.compactScore, { color }]}
           >
             {score}

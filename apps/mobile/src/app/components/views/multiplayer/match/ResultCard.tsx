@@ -3,7 +3,6 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, motion, radii, spacing } from '../../../../theme';
 import { AppText } from '../../../ui/elements/AppText';
 import { IconBadge } from '../../../ui/elements/IconBadge';
-import { MAX_GAME_FONT_SCALE } from '../../arcade/frame/GameFrame';
 import type { MatchResult } from './describe-result';
 
 /** Lets the players see the last move before the card covers it. */
@@ -22,20 +21,10 @@ export function ResultCard({ icon, title, message, isWin, isGameFinished }: Resu
         style={styles.card}
       >
         <IconBadge icon={icon} size={56} tone={isWin ? 'warning' : 'default'} />
-        <AppText
-          role="heading"
-          variant="title"
-          isCentered
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        >
+        <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        <AppText
-          variant="small"
-          tone="muted"
-          isCentered
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        >
+        <AppText variant="small" tone="muted" isCentered>
           {message}
         </AppText>
       </Animated.View>

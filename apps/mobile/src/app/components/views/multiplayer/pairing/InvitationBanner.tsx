@@ -5,10 +5,10 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GameInvitation } from '../../../../../client/multiplayer/game-invitation';
 import type { SoundSet } from '../../../../../client/services/audio-player';
-import { colors, motion, radii, sizes, spacing } from '../../../../theme';
+import { colors, MAX_PINNED_FONT_SCALE, motion, radii, sizes, spacing } from '../../../../theme';
 import { Button } from '../../../ui/buttons/Button';
 import { IconButton } from '../../../ui/buttons/IconButton';
-import { AppText } from '../../../ui/elements/AppText';
+import { AppText, MaxFontScaleContext } from '../../../ui/elements/AppText';
 import { Avatar } from '../../../ui/elements/Avatar';
 import { playHaptic } from '../../arcade/frame/game-haptics';
 import { useGameSounds } from '../../arcade/frame/use-game-sounds';
@@ -48,22 +48,28 @@ export function InvitationBanner({
         entering={FadeInUp.duration(motion.transitionDurationMs)}
         style={styles.banner}
       >
-        <View style={styles.row}>
-          <Avatar person={opponent} dataUri={opponent.thumbnailDataUri} size={sizes.touchTarget} />
-          <View accessible style={styles.fill}>
-            <AppText variant="bodyStrong" numberOfLines={1}>
-              {opponent.displayName}
-            </AppText>
-            <AppText variant="small" tone="muted">
-              {message}
-            </AppText>
+        <MaxFontScaleContext value={MAX_PINNED_FONT_SCALE}>
+          <View style={styles.row}>
+            <Avatar
+              person={opponent}
+              dataUri={opponent.thumbnailDataUri}
+              size={sizes.touchTarget}
+            />
+            <View accessible style={styles.fill}>
+              <AppText variant="bodyStrong" numberOfLines={1}>
+                {opponent.displayName}
+              </AppText>
+              <AppText variant="small" tone="muted">
+                {message}
+              </AppText>
+            </View>
           </View>
-        </View>
-        <View style={styles.row}>
-          <IconButton icon={Ellipsis} label="Block or report" onPress={onOpenMenu} />
-          <Button label="Not now" variant="secondary" onPress={onDecline} style={styles.button} />
-          <Button label="Play" onPress={onAccept} style={styles.button} />
-        </View>
+          <View style={styles.row}>
+            <IconButton icon={Ellipsis} label="Block or report" onPress={onOpenMenu} />
+            <Button label="Not now" variant="secondary" onPress={onDecline} style={styles.button} />
+            <Button label="Play" onPress={onAccept} style={styles.button} />
+          </View>
+        </MaxFontScaleContext>
       </Animated.View>
     </View>
   );
