@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import type { DateTimeInputProps } from '../client/services/date-time-input';
 
 export const SystemDateTimeInput = Platform.OS === 'android' ? DialogPicker : InlinePicker;
@@ -23,6 +23,7 @@ function InlinePicker({
       minimumDate={minimumDate}
       maximumDate={maximumDate}
       onValueChange={(_event, date) => onChange(date)}
+      style={styles.inlinePicker}
     />
   );
 }
@@ -57,3 +58,6 @@ function DialogPicker({
 
   return null;
 }
+
+// The native picker sets its own width, which can exceed that of a sheet's content.
+const styles = StyleSheet.create({ inlinePicker: { alignSelf: 'center' } });
