@@ -1,4 +1,4 @@
-import { createContext, useCallback, useEffect, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useEffect, useId, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { Toast, type ToastOptions } from '../components/ui/modals/Toast';
 import { useRequiredContext, useServices } from './contexts';
@@ -8,16 +8,40 @@ const ACTION_TOAST_DURATION_MS = 7_000;
 
 type ShowToast = (options: ToastOptions) => void;
 
+interface ToastOutlets {
+  toastElement: ReactNode;
+  topOutletId: string | undefined;
+  setOutletIds(update: (outletIds: string[]) => string[]): void;
+}
+
 const ToastContext = createContext<ShowToast | null>(null);
+const ToastOutletsContext = createContext<ToastOutlets | null>(null);
 
 /** Shows a short message at the top of the screen. It takes no focus and keeps the keyboard open. */
 export function useToast(): ShowToast {
   return useRequiredContext(ToastContext, 'ToastContext');
 }
 
+/** Renders the toast while this is the latest outlet to mount. An overlay would cover it otherwise. */
+export function ToastOutlet() {
+  const outletId = useId();
+  const { toastElement, topOutletId, setOutletIds } = useRequiredContext(
+    ToastOutletsContext,
+    'ToastOutletsContext',
+  );
+
+  useEffect(() => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  return outletId === topOutletId ? toastElement : null;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { clock } = useServices();
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
 
   const showToast = useCallback<ShowToast>((options) => {
     setToast(options);
@@ -33,10 +57,14 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     );
   }, [clock, toast]);
 
+  const toastElement = toast && <Toast {...toast} onDismiss={() => setToast(null)} />;
+
   return (
     <ToastContext value={showToast}>
-      {children}
-      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+      <ToastOutletsContext value={{ toastElement, topOutletId: outletIds.at(-1), setOutletIds }}>
+        {children}
+      </ToastOutletsContext>
+      {outletIds.length === 0 && toastElement}
     </ToastContext>
   );
 }

@@ -46,6 +46,8 @@ export function AppText({
       style={[
         textVariants[variant],
         { color: TONE_COLORS[tone], textAlign: isCentered ? 'center' : 'left' },
+        // iOS shrinks text to 4 points if its lineHeight exceeds the frame by a rounding error.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
     />

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useIsTextLarge } from '../../../hooks/use-is-text-large';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { Button, type ButtonAction } from '../buttons/Button';
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps) {
   const isTextLarge = useIsTextLarge();
   const BannerIcon = icon ?? TONE_ICONS[tone];
+  useAnnouncement(tone === 'warning' || tone === 'error' ? title : undefined);
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
       {!isTextLarge && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { AppText } from '../elements/AppText';
 
@@ -19,6 +20,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -28,7 +30,7 @@ export function FieldFrame({
       )}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="small" tone="error" style={styles.text}>
+        <AppText role="alert" variant="small" tone="error" style={styles.text}>
           {error}
         </AppText>
       ) : null}

@@ -30,7 +30,6 @@ export function ScreenHeader({
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
-        minimumFontScale={0.7}
         maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
         style={styles.title}
       >

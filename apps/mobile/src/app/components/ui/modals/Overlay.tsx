@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
+import { ToastOutlet } from '../../../providers/ToastProvider';
 import { colors, MAX_FONT_SCALE, motion, spacing } from '../../../theme';
 import { MaxFontScaleContext } from '../elements/AppText';
 import { IsInRowGroupContext } from '../elements/RowGroup';
@@ -40,6 +41,7 @@ export function Overlay({ alignment, onClose, children }: OverlayProps) {
           <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
         </IsInRowGroupContext>
       </Animated.View>
+      <ToastOutlet />
     </KeyboardAvoidingView>
   );
 

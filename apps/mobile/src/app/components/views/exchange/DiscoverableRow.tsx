@@ -27,9 +27,7 @@ function ActiveStatus() {
   return (
     <>
       <AppText variant="captionStrong">{minuteCount} min left.</AppText>{' '}
-      {isVisible
-        ? 'People nearby see your name and photo.'
-        : 'People nearby can’t see you right now.'}
+      {isVisible ? 'Others see your name and photo.' : 'Others can’t see you right now.'}
     </>
   );
 }

@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { useAccount } from '../../../providers/contexts';
 import { Button } from '../../ui/buttons/Button';
@@ -106,6 +107,7 @@ function ExchangeFailureScreen({
   failure: ExchangeFailure;
   onRetry?(): void;
 }) {
+  useAnnouncement(failure.title);
   return (
     <Screen title={TITLE}>
       <EmptyState icon={CircleAlert} title={failure.title} message={failure.message}>

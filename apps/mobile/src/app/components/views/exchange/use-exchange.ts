@@ -2,7 +2,6 @@ import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/n
 import { getErrorCode, type ExchangePayload } from '@wellmet/core';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useCallback, useRef, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import type { PreparedExchange } from '../../../../client/exchange/prepare-exchange';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
@@ -27,9 +26,7 @@ export function useExchange(peerUserId: string) {
   );
 
   function showFailure(code: string | undefined) {
-    const newFailure = describeExchangeFailure(code);
-    setFailure(newFailure);
-    AccessibilityInfo.announceForAccessibility(newFailure.title);
+    setFailure(describeExchangeFailure(code));
     void notificationAsync(NotificationFeedbackType.Error);
   }
 

@@ -1,6 +1,7 @@
-import { parseWebUrl } from '@wellmet/core';
+import { parseWebUrl, type QrPartProgress } from '@wellmet/core';
 import Link from 'lucide-react-native/icons/link';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { spacing } from '../../../theme';
 import { AppText } from '../../ui/elements/AppText';
 import { Banner } from '../../ui/elements/Banner';
@@ -58,17 +59,20 @@ function ScanStatusContent({ status, onSaveLink }: ScanStatusPanelProps) {
     );
   }
   if (status.type !== 'progress') return <Banner tone="warning" {...FAILURE_TEXTS[status.type]} />;
+  return <ScanProgress {...status} />;
+}
+
+function ScanProgress({ receivedCount, partCount }: QrPartProgress) {
+  const progressText = `${receivedCount} of ${partCount} parts scanned`;
+  useAnnouncement(progressText);
   return (
     <>
       <AppText variant="bodyStrong" isCentered>
         Hold steady
       </AppText>
-      <ProgressBar
-        fraction={status.receivedCount / status.partCount}
-        accessibilityLabel="Parts scanned"
-      />
-      <AppText variant="small" tone="muted" isCentered aria-live="polite">
-        {status.receivedCount} of {status.partCount} parts scanned
+      <ProgressBar fraction={receivedCount / partCount} accessibilityLabel="Parts scanned" />
+      <AppText variant="small" tone="muted" isCentered>
+        {progressText}
       </AppText>
     </>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { SignInProvider } from '../../../../client/services/platform-sign-in';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { getErrorMessage } from '../../../hooks/use-async-action';
 import { useServices } from '../../../providers/contexts';
 import { Button } from '../../ui/buttons/Button';
@@ -19,10 +20,11 @@ const ERROR_MESSAGES = {
 export function SignInButtons({ onSignIn }: { onSignIn(provider: SignInProvider): Promise<void> }) {
   const { platformSignIn } = useServices();
   const [pendingProvider, setPendingProvider] = useState<SignInProvider | null>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
 
   async function signIn(provider: SignInProvider) {
-    setErrorMessage(null);
+    setErrorMessage(undefined);
     setPendingProvider(provider);
     try {
       await onSignIn(provider);
@@ -36,7 +38,7 @@ export function SignInButtons({ onSignIn }: { onSignIn(provider: SignInProvider)
   return (
     <>
       {errorMessage ? (
-        <AppText role="alert" aria-live="polite" variant="smallStrong" tone="error" isCentered>
+        <AppText role="alert" variant="smallStrong" tone="error" isCentered>
           {errorMessage}
         </AppText>
       ) : null}

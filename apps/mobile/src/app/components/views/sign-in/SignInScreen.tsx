@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SignInProvider } from '../../../../client/services/platform-sign-in';
+import { useAnnouncement } from '../../../hooks/use-announcement';
 import { useAppSession } from '../../../providers/contexts';
 import { spacing } from '../../../theme';
 import { Checkbox } from '../../ui/controls/Checkbox';
@@ -12,6 +13,8 @@ import { IconBadge } from '../../ui/elements/IconBadge';
 import { LogoMark } from '../../ui/elements/LogoMark';
 import { Screen } from '../../ui/layout/Screen';
 import { SignInButtons } from './SignInButtons';
+
+const AGE_ERROR_MESSAGE = 'Wellmet is for adults. Confirm your age to continue.';
 
 const BENEFITS = [
   { icon: Bluetooth, text: 'Swap cards in seconds, even with no signal' },
@@ -23,6 +26,8 @@ export function SignInScreen() {
   const session = useAppSession();
   const [isAdult, setIsAdult] = useState(false);
   const [hasAttemptedSignIn, setHasAttemptedSignIn] = useState(false);
+  const ageError = hasAttemptedSignIn && !isAdult ? AGE_ERROR_MESSAGE : undefined;
+  useAnnouncement(ageError);
 
   async function signIn(provider: SignInProvider) {
     setHasAttemptedSignIn(true);
@@ -33,9 +38,9 @@ export function SignInScreen() {
     <>
       <View style={styles.ageConfirmation}>
         <Checkbox label="I am 18 or older" isChecked={isAdult} onChange={setIsAdult} />
-        {hasAttemptedSignIn && !isAdult && (
+        {ageError && (
           <AppText role="alert" variant="small" tone="error" isCentered>
-            Wellmet is for adults. Confirm your age to continue.
+            {ageError}
           </AppText>
         )}
       </View>
