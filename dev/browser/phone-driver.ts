@@ -1,4 +1,5 @@
 import type { Frame, JSHandle, Locator, Page } from 'playwright-core';
+import type { NetworkMode } from '../fakes/fake-network';
 import type { PreviewPhone, PreviewSeed } from '../preview/preview-host';
 
 const PRESSABLE_ROLES = ['tab', 'switch', 'checkbox', 'radio', 'link'] as const;
@@ -18,6 +19,7 @@ export interface PhoneDriver {
   scrollToText(text: string | RegExp): Promise<void>;
   /** Shows the open camera a code that no other phone displays. */
   scanText(text: string): Promise<void>;
+  setNetworkMode(mode: NetworkMode): Promise<void>;
 }
 
 export async function createPhoneDriver(page: Page, phoneIndex: number): Promise<PhoneDriver> {
@@ -54,7 +56,11 @@ export async function createPhoneDriver(page: Page, phoneIndex: number): Promise
       findOnScreen(frame.getByRole('textbox', { name: label, exact: true })).fill(text),
     waitForText: (text) => findText(text).waitFor(),
     scrollToText: (text) => findText(text).evaluate((element) => element.scrollIntoView()),
-    scanText: (text) =>
-      handle.evaluate((phone, code) => phone.fakes.qrScanner.getProps().onScan(code), text),
+    async scanText(text) {
+      await page.waitForFunction((phone) => phone.fakes.qrScanner.mountedProps.size > 0, handle);
+      await handle.evaluate((phone, code) => phone.fakes.qrScanner.getProps().onScan(code), text);
+    },
+    setNetworkMode: (mode) =>
+      handle.evaluate(({ fakes }, newMode) => fakes.networkStatus.setMode(newMode), mode),
   };
 }

@@ -3,6 +3,7 @@ import type { EmulatorServices } from '../emulators/emulator-services';
 import type { FakePhone } from '../fakes/fake-phone';
 import { createFakeWorld, type FakeWorld } from '../fakes/fake-world';
 import type { AccountSeed } from '../sample-data/seed-account';
+import type { HallPhone } from '../sample-data/simulated-hall';
 import { createAdjustableClock, type AdjustableClock } from './adjustable-clock';
 
 /** An AccountSeed that can be sent to the browser as JSON. */
@@ -24,6 +25,8 @@ export interface PreviewPhone {
 export interface PreviewHost {
   world: FakeWorld<AdjustableClock>;
   phones: StoreApi<Record<number, PreviewPhone>>;
+  /** The phones that the "Other people nearby" control added, nearest first. */
+  hallPhones: Promise<HallPhone[]>;
 }
 
 declare global {
@@ -36,6 +39,7 @@ export function getPreviewHost(): PreviewHost {
   window.parent.previewHost ??= {
     world: createFakeWorld(createAdjustableClock(), Math.random()),
     phones: createStore(() => ({})),
+    hallPhones: Promise.resolve([]),
   };
   return window.parent.previewHost;
 }

@@ -1,5 +1,4 @@
-import { useRef } from 'react';
-import { fillHall, type HallPhone } from '../../sample-data/simulated-hall';
+import { fillHall } from '../../sample-data/simulated-hall';
 import { createSamplePhoto } from '../browser-photo-library';
 import { getPreviewHost } from '../preview-host';
 import { SelectControl } from './SelectControl';
@@ -7,20 +6,19 @@ import { SelectControl } from './SelectControl';
 const createPhoto = async (phoneIndex: number) =>
   phoneIndex % 3 === 2 ? undefined : createSamplePhoto(phoneIndex + 3);
 
+function setPhoneCount(phoneCount: number) {
+  const host = getPreviewHost();
+  host.hallPhones = host.hallPhones.then(async (previousPhones) => {
+    for (const { nearby } of previousPhones) nearby.stop();
+    const phones = await fillHall(host.world, { phoneCount, createPhoto });
+    // They only answer: 60 phones that scan each other would overload the page's one thread.
+    for (const { nearby } of phones) nearby.discovery.stop();
+    return phones;
+  });
+}
+
 /** Fills the simulated hall with discoverable phones that have no frame of their own. */
 export function HallControls() {
-  const phonesRef = useRef(Promise.resolve<HallPhone[]>([]));
-
-  function setPhoneCount(phoneCount: number) {
-    phonesRef.current = phonesRef.current.then(async (previousPhones) => {
-      for (const { nearby } of previousPhones) nearby.stop();
-      const phones = await fillHall(getPreviewHost().world, { phoneCount, createPhoto });
-      // They only answer: 60 phones that scan each other would overload the page's one thread.
-      for (const { nearby } of phones) nearby.discovery.stop();
-      return phones;
-    });
-  }
-
   return (
     <SelectControl
       label="Other people nearby"

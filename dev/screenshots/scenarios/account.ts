@@ -22,11 +22,11 @@ export const scenario: Scenario = {
     await capture(ada, 'delete');
     await ada.fill('Type DELETE to confirm', 'DELETE');
     await capture(ada, 'delete-confirmed');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('offline'));
+    await ada.setNetworkMode('offline');
     await ada.press('Delete everything');
     await capture(ada, 'delete-offline');
     await ada.press('Go back');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('online'));
+    await ada.setNetworkMode('online');
     await ada.press('Delete everything');
     await ada.waitForText('Your data is deleted');
     await capture(ada, 'deleted');

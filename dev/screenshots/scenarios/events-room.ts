@@ -69,10 +69,10 @@ export const scenario: Scenario = {
     await capture(ada, 'report-block-offer');
     await ada.press('Not now');
 
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('offline'));
+    await ada.setNetworkMode('offline');
     await ada.waitForText('Offline — directory still available');
     await capture(ada, 'offline');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('online'));
+    await ada.setNetworkMode('online');
     await ada.fill('Search room', 'ben');
     await capture(ada, 'search-after-recovery');
   },

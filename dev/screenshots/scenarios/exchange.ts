@@ -1,3 +1,4 @@
+import { jumpClock } from '../../browser/world-driver';
 import type { Scenario } from '../scenario';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein-Hausenberger 山田 🚀';
@@ -96,7 +97,7 @@ export const scenario: Scenario = {
     await ben.press('Show my code');
     await ada.waitForText('Swapping cards…');
     await capture(ada, 'swapping');
-    await page.evaluate(() => window.previewHost.world.clock.jump(15_000));
+    await jumpClock(page, 15_000);
     await capture(ada, 'timeout');
   },
 };

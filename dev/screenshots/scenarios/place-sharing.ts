@@ -30,7 +30,7 @@ export const scenario: Scenario = {
     await ada.press('Back');
     await ada.fill('Message (optional)', 'Jazz on Sundays.');
     await ada.press('Show code');
-    await ben.press('Scan a place');
+    await ben.press('Scan a code');
     await ben.waitForText('Already in Want to go');
     await capture(ben, 'already-saved');
   },

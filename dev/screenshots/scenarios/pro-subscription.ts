@@ -9,10 +9,10 @@ export const scenario: Scenario = {
     await ada.press('Settings');
     await capture(ada, 'settings-free');
 
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('offline'));
+    await ada.setNetworkMode('offline');
     await ada.press(/^Get Pro/);
     await capture(ada, 'paywall-offline');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('online'));
+    await ada.setNetworkMode('online');
     await ada.waitForText('Monthly');
     await capture(ada, 'paywall');
     await ada.scrollToText('Terms of use');

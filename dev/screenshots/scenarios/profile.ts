@@ -7,10 +7,10 @@ export const scenario: Scenario = {
     await ada.waitForText('Wellmet');
     await capture(ada, 'sign-in');
     await ada.press('I am 18 or older');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('offline'));
+    await ada.setNetworkMode('offline');
     await ada.press('Sign in with Apple');
     await capture(ada, 'sign-in-offline');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('online'));
+    await ada.setNetworkMode('online');
     await ada.press('Sign in with Apple');
 
     await ada.fill('Headline', 'Robotics engineer');

@@ -1,4 +1,5 @@
 import { DAY_MS, getReminderPresetMs, MINUTE_MS, toIsoDateTime } from '@wellmet/core';
+import { jumpClock } from '../../browser/world-driver';
 import { buildConnection } from '../../sample-data/sample-connections';
 import { buildReminder } from '../../sample-data/sample-reminders';
 import type { Scenario } from '../scenario';
@@ -33,10 +34,7 @@ export const scenario: Scenario = {
     await ada.press('Save reminder');
     await capture(ada, 'saved');
 
-    await page.evaluate(
-      (durationMs) => window.previewHost.world.clock.jump(durationMs),
-      2 * DAY_MS,
-    );
+    await jumpClock(page, 2 * DAY_MS);
     await page.getByLabel('Cold start on tap').click();
     await page.getByText('Follow up with Inês Almeida').click();
     await ada.waitForText('View card first');

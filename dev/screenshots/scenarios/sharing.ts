@@ -21,7 +21,7 @@ export const scenario: Scenario = {
     await ada.press('My QR');
     await ada.press('Invite');
     await capture(ada, 'invite-code');
-    await ada.handle.evaluate(({ fakes }) => fakes.networkStatus.setMode('offline'));
+    await ada.setNetworkMode('offline');
     await capture(ada, 'invite-offline');
     await ada.press('No signal? Use Contact');
     await capture(ada, 'contact-code');
@@ -36,7 +36,7 @@ export const scenario: Scenario = {
     await capture(ada, 'who-you-met');
     await ada.press('Save connection');
     await capture(ada, 'who-you-met-saved');
-    await ada.frame.getByText(/is in your connections/).waitFor({ state: 'hidden' });
+    await ada.frame.getByText(/^You met/).waitFor({ state: 'hidden' });
 
     await ada.handle.evaluate(({ fakes }) => (fakes.cameraPermission.permission.status = 'denied'));
     await ada.press('Scan their code');
@@ -61,7 +61,7 @@ export const scenario: Scenario = {
     await ada.press('Back');
     await ada.press('My QR');
     await ada.press('Scan their code');
-    await ada.press('Turn torch on');
+    await ada.press('Turn flashlight on');
     await ada.scanText(formatCardVCard(SHORT_CARD));
     await capture(ada, 'duplicate');
   },

@@ -1,6 +1,4 @@
 import { createRecoveredRecord } from '@wellmet/core';
-import type { PhoneDriver } from '../../browser/phone-driver';
-import type { NetworkMode } from '../../fakes/fake-network';
 import { buildConnection, createSampleConnections } from '../../sample-data/sample-connections';
 import type { Scenario } from '../scenario';
 
@@ -16,10 +14,6 @@ const RECOVERED_RECORDS = [
     note: 'Coffee near the station. Promised to send the slides.',
   }),
 ];
-
-function setNetworkMode({ handle }: PhoneDriver, mode: NetworkMode) {
-  return handle.evaluate(({ fakes }, newMode) => fakes.networkStatus.setMode(newMode), mode);
-}
 
 export const scenario: Scenario = {
   phoneCount: 2,
@@ -57,7 +51,7 @@ export const scenario: Scenario = {
     await capture(ada, 'recovered-notice');
     await ada.press('Review');
     await capture(ada, 'recovered');
-    await setNetworkMode(ada, 'offline');
+    await ada.setNetworkMode('offline');
     await ada.press('Restore: Priya Larsen');
     await ada.press('Back');
     await ada.press('Profile');
