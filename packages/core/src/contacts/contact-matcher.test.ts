@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildConnection } from '../../../../dev/sample-data/sample-connections';
-import { createContactMatcher } from './contact-matcher';
+import type { PartialContact } from './contact';
+import { createContactMatcher, findMatchCandidates } from './contact-matcher';
 
 const ada = buildConnection('Ada Okafor', {
   card: {
@@ -13,7 +14,7 @@ const ada = buildConnection('Ada Okafor', {
 const matcher = createContactMatcher([ada]);
 const createLinks = (url: string) => [{ label: '', url }];
 
-it.each([
+const MATCHING_CARDS: [string, PartialContact][] = [
   ['an email in another case', { displayName: 'Mum', emails: ['ADA@example.com'] }],
   [
     'a profile URL',
@@ -23,8 +24,15 @@ it.each([
   ['a number with (0)', { displayName: 'Ada', phones: ['+44 (0)20 7946-0958'] }],
   ['a number and an initial', { displayName: 'A. Okafor', phones: ['0044 2079460958'] }],
   ['a number without a name', { displayName: '02079460958', phones: ['02079460958'] }],
-])('matches by %s', (_identifier, card) => {
+];
+
+it.each(MATCHING_CARDS)('matches by %s', (_identifier, card) => {
   expect(matcher.findMatch(card)).toBe(ada);
+});
+
+it.each(MATCHING_CARDS)('narrows the candidates by %s', (_identifier, card) => {
+  const ben = buildConnection('Ben Ito', { card: { emails: ['ben@example.com'] } });
+  expect(findMatchCandidates([ben, ada], card)).toEqual([ada]);
 });
 
 it.each([

@@ -67,6 +67,33 @@ export function createContactMatcher(connections: readonly Connection[]): Contac
   return { findMatch: (card) => findMatches(card)[0], findMatches, addConnection };
 }
 
+/** Stored cards are immutable, so an edit invalidates only the keys of the edited card. */
+const identifierKeysByCard = new WeakMap<PartialContact, string[]>();
+
+function getIdentifierKeys({ cardSnapshot }: Connection): string[] {
+  let keys = identifierKeysByCard.get(cardSnapshot);
+  if (!keys) {
+    keys = listIdentifiers(cardSnapshot).map(({ key }) => key);
+    identifierKeysByCard.set(cardSnapshot, keys);
+  }
+  return keys;
+}
+
+/** Optional: does ahead of time the work that the first `findMatchCandidates` would do. */
+export function indexIdentifiers(connections: readonly Connection[]): void {
+  connections.forEach(getIdentifierKeys);
+}
+
+/** The only connections that can match `card`. For one look-up, a matcher needs no others. */
+export function findMatchCandidates(
+  connections: readonly Connection[],
+  card: PartialContact,
+): Connection[] {
+  const cardKeys = new Set(listIdentifiers(card).map(({ key }) => key));
+  const isCardKey = (key: string) => cardKeys.has(key);
+  return connections.filter((connection) => getIdentifierKeys(connection).some(isCardKey));
+}
+
 /** The matcher's rule for two cards, without an index. */
 export function hasCommonIdentifier(card: PartialContact, candidate: PartialContact): boolean {
   const candidateKeys = new Set(listIdentifiers(candidate).map(({ key }) => key));

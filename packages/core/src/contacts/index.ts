@@ -6,7 +6,7 @@ export {
   type ContactFileError,
   type ContactFileResult,
 } from './contact-file-result';
-export { createContactMatcher } from './contact-matcher';
+export { createContactMatcher, findMatchCandidates, indexIdentifiers } from './contact-matcher';
 export { splitDisplayName } from './contact-name';
 export * from './incremental-task';
 export { mergeContact } from './merge-contact';

@@ -1,4 +1,4 @@
-import { createContactMatcher, type Connection } from '@wellmet/core';
+import { createContactMatcher, findMatchCandidates, type Connection } from '@wellmet/core';
 import { z } from 'zod';
 import type { AccountContext } from '../account/account-context';
 import type { Unsubscribe } from '../services/subscription';
@@ -29,7 +29,7 @@ export function findMergePairs(
 
   // A merge into a blocked person would hide the other card from the list.
   return processInBatches(account.services.clock, connection.blocked ? [] : candidates, (batch) => {
-    for (const candidate of batch) {
+    for (const candidate of findMatchCandidates(batch, connection.cardSnapshot)) {
       const [target, source] = hasApp ? [connection, candidate] : [candidate, connection];
       // An empty displayName matches any. A typed name can be a nickname, whereas an import can
       // hold many colleagues with one phone number.
