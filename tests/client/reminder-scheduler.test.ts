@@ -158,7 +158,7 @@ describe('reconciliation', () => {
   it('updates a pending notification when the name changes', async () => {
     const { clock, phone, notifications } = await startWithReminder();
     await phone.account.records.connections.save(buildConnection('Ines Silva', { id: INES.id }));
-    await clock.advance(0);
+    await clock.advance(SECOND_MS);
     expect(await notifications.getPending()).toMatchObject([
       { title: 'Follow up with Ines Silva' },
     ]);
@@ -170,7 +170,7 @@ describe('reconciliation', () => {
       reminders: [REMINDER],
     });
     await phone.account.records.connections.save(INES);
-    await clock.advance(0);
+    await clock.advance(SECOND_MS);
     expect(await notifications.getPending()).toHaveLength(1);
   });
 

@@ -5,7 +5,8 @@ import {
   type Reminder,
 } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
-import { getOpenReminders, getUnblockedConnections } from './get-open-reminders';
+import { getVisibleConnections } from '../connections/visible-connections';
+import { getOpenReminders } from './get-open-reminders';
 
 type NotificationTarget =
   | { type: 'reminders' }
@@ -32,7 +33,7 @@ export function getNotificationTarget(
     }
     case 'reminder': {
       const [reminder] = notification.reminderIds.map((id) => account.records.reminders.get(id));
-      const connection = getUnblockedConnections(account).find(
+      const connection = getVisibleConnections(account).find(
         ({ id }) => id === reminder?.connectionId,
       );
       if (!connection) return undefined;

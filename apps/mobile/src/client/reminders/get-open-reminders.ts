@@ -1,16 +1,14 @@
-import {
-  excludeBlockedConnections,
-  listOpenReminders,
-  type Connection,
-  type OpenReminder,
-} from '@wellmet/core';
+import { excludeBlockedConnections, listOpenReminders, type OpenReminder } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
-export function getUnblockedConnections({ records }: AccountContext): Connection[] {
-  return excludeBlockedConnections(records.connections.getAll(), records.blocks.getAll());
-}
-
 /** A blocked person's reminders stay stored, and return when the person is unblocked. */
-export function getOpenReminders(account: AccountContext): OpenReminder[] {
-  return listOpenReminders(account.records.reminders.getAll(), getUnblockedConnections(account));
+export function getOpenReminders({ records }: AccountContext): OpenReminder[] {
+  const reminders = records.reminders.getAll();
+  const connections = reminders.flatMap(
+    ({ connectionId }) => records.connections.get(connectionId) ?? [],
+  );
+  return listOpenReminders(
+    reminders,
+    excludeBlockedConnections(connections, records.blocks.getAll()),
+  );
 }

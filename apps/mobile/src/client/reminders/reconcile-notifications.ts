@@ -1,15 +1,15 @@
 import {
   applyReminderEvent,
   findNotifiedReminders,
-  listOpenReminders,
-  localizeReminder,
   planNotifications,
   planNudges,
   type LocalNotification,
   type Nudge,
 } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
-import { getUnblockedConnections } from './get-open-reminders';
+import { getVisibleConnections } from '../connections/visible-connections';
+import { getOpenReminders } from './get-open-reminders';
+import { localizeReminders } from './localize-reminders';
 import { getLastNudgeMs, saveNudgeTimes } from './nudge-times';
 import { updateSystemNotifications } from './update-system-notifications';
 
@@ -30,8 +30,8 @@ export async function reconcileNotifications(
   { nowMs, hasPermission, canNudge, shouldRescheduleAll }: ReconcileOptions,
 ): Promise<Nudge[]> {
   const { userId, records, services } = account;
-  const connections = getUnblockedConnections(account);
-  const openReminders = listOpenReminders(records.reminders.getAll(), connections);
+  const connections = getVisibleConnections(account);
+  const openReminders = getOpenReminders(account);
   const lastNudgeMs = getLastNudgeMs(account, nowMs);
   const nudges =
     hasPermission && canNudge ? planNudges({ connections, openReminders, lastNudgeMs, nowMs }) : [];
@@ -45,9 +45,10 @@ export async function reconcileNotifications(
 
   // A full disk must not stop notifications. The next reconciliation repeats a failed write.
   await Promise.allSettled([
+    localizeReminders(account, nowMs),
     records.reminders.updateMany(
       openReminders.map(({ reminder }) => reminder.id),
-      (reminder) => applyReminderEvent(localizeReminder(reminder, nowMs), { type: 'fire', nowMs }),
+      (reminder) => applyReminderEvent(reminder, { type: 'fire', nowMs }),
     ),
     saveNudgeTimes(
       account,

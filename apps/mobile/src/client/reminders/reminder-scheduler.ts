@@ -12,6 +12,8 @@ import { ARE_NUDGES_ENABLED } from './nudge-settings';
 import { reconcileNotifications } from './reconcile-notifications';
 
 const MAX_TIMER_DELAY_MS = 24 * DAY_MS;
+/** Planning reads every connection, so it follows an edit's render and an import's last batch. */
+const CONNECTION_DEBOUNCE_MS = 250;
 
 interface SchedulerState {
   /** Undefined until it has been read. */
@@ -44,6 +46,7 @@ export function startReminderScheduler(
   const enqueue = getNotificationQueue(localNotifications);
   const nudgeSender = createNudgeSender(account);
   let cancelTimer: Unsubscribe | undefined;
+  let cancelDeferredRequest: Unsubscribe | undefined;
   let isQueued = false;
   let isStopped = false;
   // After a force stop, Android still lists notifications whose alarms it has cancelled.
@@ -53,9 +56,17 @@ export function startReminderScheduler(
     proAccess.store.getState().isPro && account.localValues.get(ARE_NUDGES_ENABLED);
 
   function requestReconciliation() {
+    cancelDeferredRequest?.();
+    cancelDeferredRequest = undefined;
     if (isQueued) return;
     isQueued = true;
     void enqueue(runReconciliation);
+  }
+
+  function handleConnectionChange() {
+    if (appLifecycle.getState() !== 'active') return requestReconciliation();
+    cancelDeferredRequest?.();
+    cancelDeferredRequest = clock.scheduleTimeout(requestReconciliation, CONNECTION_DEBOUNCE_MS);
   }
 
   async function runReconciliation() {
@@ -104,12 +115,13 @@ export function startReminderScheduler(
 
   const subscriptions = [
     account.records.reminders.store.subscribe(requestReconciliation),
-    account.records.connections.store.subscribe(requestReconciliation),
+    account.records.connections.store.subscribe(handleConnectionChange),
     account.records.blocks.store.subscribe(requestReconciliation),
     account.localValues.getStore(ARE_NUDGES_ENABLED).subscribe(requestReconciliation),
     proAccess.store.subscribe(requestReconciliation),
     appLifecycle.onStateChange((state) => {
-      if (state === 'active') requestReconciliation();
+      // The debounce timer does not run while the app is suspended.
+      if (state === 'active' || cancelDeferredRequest) requestReconciliation();
     }),
     push.onMessage(handlePushMessage),
   ];
@@ -121,6 +133,7 @@ export function startReminderScheduler(
     requestPermission: () => localNotifications.requestPermission().finally(requestReconciliation),
     stop() {
       isStopped = true;
+      cancelDeferredRequest?.();
       cancelTimer?.();
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },
