@@ -43,6 +43,16 @@ it('finds a person by remembered words and shows the matching text', async () =>
   expect(ada.screen.getByText('Builds robotics kits.')).toBeOnTheScreen();
 });
 
+it('applies on focus an edit that was saved while the list was covered', async () => {
+  const { ada, getRowNames } = await openList();
+  await ada.fill('Search connections', 'robotics');
+  await ada.press('Zoë Weiss');
+  await ada.fill('Notes', 'Send the slides.');
+  await ada.press('Back');
+  expect(getRowNames()).toEqual([]);
+  expect(ada.screen.getByText('No one found')).toBeOnTheScreen();
+});
+
 it('remembers the sort order after a restart', async () => {
   const { ada, getRowNames } = await openList();
   await ada.press('Sort and filter');

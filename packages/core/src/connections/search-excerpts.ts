@@ -18,6 +18,7 @@ interface SearchExcerpt {
 
 /** The text that shows why `connection` matches `query`. A word found in the name needs none. */
 export function getSearchExcerpts(connection: Connection, query: string): SearchExcerpt[] {
+  if (query === '') return [];
   const terms = parseSearchTerms(query);
   const foldedName = foldSearchText(connection.cardSnapshot.displayName);
   let remainingTerms = terms.filter((term) => !foldedName.includes(term));

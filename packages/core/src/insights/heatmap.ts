@@ -12,16 +12,22 @@ const DAYS_PER_WEEK = 7;
 export const HEATMAP_BUCKETS = ['0', '1–2', '3–5', '6+'] as const;
 export type HeatmapBucket = (typeof HEATMAP_BUCKETS)[number];
 
-export interface HeatmapDay {
-  /** The start of the day in the device's time zone. */
-  startMs: number;
+export interface ActivityCounts {
   newConnectionCount: number;
   meetupCount: number;
+}
+
+export interface HeatmapDay extends ActivityCounts {
+  /** The start of the day in the device's time zone. */
+  startMs: number;
   /** Everyone whom the user met on this day. */
   connections: Set<Connection>;
 }
 
-export function getHeatmapBucket({ newConnectionCount, meetupCount }: HeatmapDay): HeatmapBucket {
+export function getHeatmapBucket({
+  newConnectionCount,
+  meetupCount,
+}: ActivityCounts): HeatmapBucket {
   const activityCount = newConnectionCount + meetupCount;
   if (activityCount >= 6) return '6+';
   if (activityCount >= 3) return '3–5';

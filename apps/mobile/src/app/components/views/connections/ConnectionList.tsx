@@ -19,6 +19,7 @@ interface ConnectionListProps {
   /** Scrolls with the rows. */
   header?: ReactElement;
   emptyMessage?: string;
+  /** A new identity renders every row again. */
   onPress(connection: Connection): void;
 }
 
@@ -33,7 +34,6 @@ export const ConnectionList = memo(function ConnectionList({
 }: ConnectionListProps) {
   const listRef = useRef<FlashListRef<Connection>>(null);
   const nowMs = useNowMs();
-  const toggleConnection = selection && (({ id }: Connection) => selection.toggleId(id));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
@@ -43,8 +43,6 @@ export const ConnectionList = memo(function ConnectionList({
     <RowList
       ref={listRef}
       data={connections}
-      // A row's "Today" becomes "Yesterday" at midnight.
-      extraData={nowMs}
       keyExtractor={(connection) => connection.id}
       ListHeaderComponent={header}
       ListEmptyComponent={<EmptyState icon={SearchX} title="No one found" message={emptyMessage} />}
@@ -52,9 +50,10 @@ export const ConnectionList = memo(function ConnectionList({
         <ConnectionRow
           connection={item}
           query={query}
+          nowMs={nowMs}
           isSelected={selection?.selectedIds?.has(item.id)}
-          onPress={toggleConnection && selection.selectedIds ? toggleConnection : onPress}
-          onLongPress={toggleConnection}
+          onPress={selection?.selectedIds ? selection.toggleConnection : onPress}
+          onLongPress={selection?.toggleConnection}
         />
       )}
     />

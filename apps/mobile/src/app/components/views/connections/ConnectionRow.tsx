@@ -2,9 +2,9 @@ import { formatCardRole, getSearchExcerpts, hasMeetingDate, type Connection } fr
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Tag from 'lucide-react-native/icons/tag';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDay } from '../../../formatting/dates';
-import { useServices } from '../../../providers/contexts';
 import { colors, spacing } from '../../../theme';
 import { CheckIndicator } from '../../ui/controls/Checkbox';
 import { AppText } from '../../ui/elements/AppText';
@@ -17,25 +17,26 @@ const EXCERPT_ICONS = { role: undefined, tags: Tag, metPlace: MapPin, notes: Not
 interface ConnectionRowProps {
   connection: Connection;
   /** Shows the text that matches this search. */
-  query?: string;
+  query: string;
+  nowMs: number;
   /** When defined, the row is a checkbox. */
   isSelected?: boolean;
   onPress(connection: Connection): void;
   onLongPress?(connection: Connection): void;
 }
 
-export function ConnectionRow({
+export const ConnectionRow = memo(function ConnectionRow({
   connection,
-  query = '',
+  query,
+  nowMs,
   isSelected,
   onPress,
   onLongPress,
 }: ConnectionRowProps) {
-  const { clock } = useServices();
   const card = connection.cardSnapshot;
   const excerpts = getSearchExcerpts(connection, query);
   const role = excerpts.some(({ field }) => field === 'role') ? '' : formatCardRole(card);
-  const meetingDay = hasMeetingDate(connection) && formatDay(connection.metAt, clock.getNowMs());
+  const meetingDay = hasMeetingDate(connection) && formatDay(connection.metAt, nowMs);
   const meeting = excerpts.some(({ field }) => field !== 'role')
     ? ''
     : [meetingDay, connection.metPlace].filter(Boolean).join(' · ');
@@ -75,7 +76,7 @@ export function ConnectionRow({
       ) : null}
     </ListRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   excerpt: { flexDirection: 'row', gap: spacing.xs },

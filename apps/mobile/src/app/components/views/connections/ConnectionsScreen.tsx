@@ -20,13 +20,11 @@ import { getSelectionScreenProps } from './selection-screen-props';
 import { useConnectionSearch } from './use-connection-search';
 import { useConnectionSelection } from './use-connection-selection';
 import { useFilteredConnections, type ConnectionFilter } from './use-filtered-connections';
-import { useValueWhileFocused } from './use-value-while-focused';
 import { useVisibleConnections } from './use-visible-connections';
 
 export function ConnectionsScreen() {
   const navigation = useNavigation();
-  // A note that saves on the screen above must not sort and render this list each time.
-  const connections = useValueWhileFocused(useVisibleConnections());
+  const connections = useVisibleConnections();
   const sortOrder = useLocalValue(CONNECTION_SORT_ORDER);
   const [filter, setFilter] = useState<ConnectionFilter>({});
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);

@@ -2,15 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getTagKey, getTagUsage, suggestTags, tagFormSchema } from '@wellmet/core';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { getVisibleConnections } from '../../../../client/connections/visible-connections';
 import { getErrorMessage } from '../../../hooks/use-async-action';
+import { useAccount } from '../../../providers/contexts';
 import { Chip, ChipGroup } from '../../ui/controls/Chip';
 import { FormTextField } from '../../ui/inputs/FormTextField';
 import { Sheet } from '../../ui/modals/Sheet';
 import { useConfirmedClose } from './use-confirmed-close';
-import { useVisibleConnections } from './use-visible-connections';
 
 interface TagSheetProps {
   title: string;
@@ -22,8 +23,8 @@ interface TagSheetProps {
 }
 
 export function TagSheet({ title, excludedTags = [], onAdd, onClose }: TagSheetProps) {
-  const connections = useVisibleConnections();
-  const tagUsage = useMemo(() => getTagUsage(connections), [connections]);
+  const account = useAccount();
+  const [tagUsage] = useState(() => getTagUsage(getVisibleConnections(account)));
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(tagFormSchema),
     defaultValues: { tag: '' },

@@ -8,7 +8,8 @@ export interface ConnectionSelection {
   selectedIds: ReadonlySet<string> | undefined;
   /** Enters selection mode with exactly these ids. */
   selectIds(connectionIds: readonly string[]): void;
-  toggleId(connectionId: string): void;
+  /** Keeps its identity, so that one toggle renders one row. */
+  toggleConnection(connection: Connection): void;
   endSelection(): void;
 }
 
@@ -28,19 +29,22 @@ export function useConnectionSelection(connections: readonly Connection[]): Conn
     }, [isSelecting]),
   );
 
+  const toggleConnection = useCallback(({ id }: Connection) => {
+    setCheckedIds((previousIds) => {
+      const ids = new Set(previousIds);
+      if (!ids.delete(id)) ids.add(id);
+      return ids;
+    });
+  }, []);
+
   return useMemo(
     () => ({
       selectedIds:
         checkedIds && new Set(connections.map(({ id }) => id).filter((id) => checkedIds.has(id))),
       selectIds: (connectionIds) => setCheckedIds(new Set(connectionIds)),
-      toggleId: (connectionId) =>
-        setCheckedIds((previousIds) => {
-          const ids = new Set(previousIds);
-          if (!ids.delete(connectionId)) ids.add(connectionId);
-          return ids;
-        }),
+      toggleConnection,
       endSelection: () => setCheckedIds(undefined),
     }),
-    [checkedIds, connections],
+    [checkedIds, connections, toggleConnection],
   );
 }

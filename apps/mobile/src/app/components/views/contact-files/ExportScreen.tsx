@@ -73,7 +73,12 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
       <AppText tone="muted" isCentered>
         {connectionIds ? selectionText : 'All your connections'}, in one file.
       </AppText>
-      <RadioGroup label="Format" options={FORMAT_OPTIONS} value={format} onChange={setFormat} />
+      <RadioGroup<ContactFileFormat>
+        label="Format"
+        options={FORMAT_OPTIONS}
+        value={format}
+        onChange={setFormat}
+      />
       <Banner
         tone="warning"
         icon={Lock}

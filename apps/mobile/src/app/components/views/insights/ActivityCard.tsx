@@ -34,7 +34,12 @@ export function ActivityCard({ weeks, nowMs }: { weeks: readonly HeatmapDay[][];
             : 'Each card you swap and meetup you log lights up a day.'}
         </AppText>
       </View>
-      <Heatmap weeks={weeks} selectedDay={selectedDay} nowMs={nowMs} onSelectDay={selectDay} />
+      <Heatmap
+        weeks={weeks}
+        selectedDay={selectedDay}
+        nowMs={nowMs}
+        onSelectDay={setSelectedStartMs}
+      />
       {selectedDay && (
         <>
           <View style={styles.stepper}>

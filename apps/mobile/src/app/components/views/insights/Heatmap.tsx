@@ -1,14 +1,12 @@
 import { getHeatmapBucket, HEATMAP_BUCKETS, type HeatmapDay } from '@wellmet/core';
 import { format } from 'date-fns/format';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { formatDate } from '../../../formatting/dates';
+import { StyleSheet, View } from 'react-native';
 import { useCardTheme } from '../../../providers/contexts';
-import { colors, spacing, textVariants } from '../../../theme';
+import { spacing, textVariants } from '../../../theme';
 import { getHeatmapColors } from '../../../theme/heatmap-colors';
 import { AppText } from '../../ui/elements/AppText';
-import { describeActivity } from './describe-activity';
+import { CELL_RADIUS, HeatmapCell } from './HeatmapCell';
 
-const CELL_RADIUS = 2;
 /** The width of a month's label. */
 const LABEL_WEEK_COUNT = 3;
 
@@ -16,27 +14,23 @@ interface HeatmapProps {
   weeks: readonly HeatmapDay[][];
   selectedDay: HeatmapDay | undefined;
   nowMs: number;
-  onSelectDay(day: HeatmapDay): void;
+  onSelectDay(startMs: number): void;
 }
 
 export function Heatmap({ weeks, selectedDay, nowMs, onSelectDay }: HeatmapProps) {
   const bucketColors = getHeatmapColors(useCardTheme().accent);
 
   function renderDay(day: HeatmapDay) {
-    const bucket = getHeatmapBucket(day);
     return (
-      <Pressable
+      <HeatmapCell
         key={day.startMs}
-        role="button"
-        aria-label={`${formatDate(day.startMs)}: ${describeActivity([day])}`}
-        // Otherwise a screen reader would stop at up to 182 empty days.
-        aria-hidden={bucket === '0'}
-        onPress={() => onSelectDay(day)}
-        style={styles.cell}
-      >
-        <View style={[styles.fill, { backgroundColor: bucketColors[bucket] }]} />
-        {day === selectedDay && <View style={styles.selectionRing} />}
-      </Pressable>
+        startMs={day.startMs}
+        newConnectionCount={day.newConnectionCount}
+        meetupCount={day.meetupCount}
+        color={bucketColors[getHeatmapBucket(day)]}
+        isSelected={day === selectedDay}
+        onSelect={onSelectDay}
+      />
     );
   }
 
@@ -97,15 +91,6 @@ const styles = StyleSheet.create({
   month: { position: 'absolute' },
   grid: { flexDirection: 'row' },
   week: { flex: 1 },
-  cell: { aspectRatio: 0.75, padding: 1 },
-  fill: { flex: 1, borderRadius: CELL_RADIUS },
-  selectionRing: {
-    position: 'absolute',
-    inset: -1.5,
-    borderRadius: 2 * CELL_RADIUS,
-    borderWidth: 1.5,
-    borderColor: colors.light,
-  },
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',

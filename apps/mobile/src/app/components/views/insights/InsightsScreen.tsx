@@ -1,17 +1,12 @@
-import { computeInsights, type Connection } from '@wellmet/core';
+import { computeInsights } from '@wellmet/core';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ARE_NUDGES_ENABLED, setFollowUpMuted } from '../../../../client/reminders/nudge-settings';
-import { useAsyncAction } from '../../../hooks/use-async-action';
+import { ARE_NUDGES_ENABLED } from '../../../../client/reminders/nudge-settings';
 import { useNowMs } from '../../../hooks/use-now-ms';
 import { useLocalValue, useRecords } from '../../../hooks/use-records';
-import type { ScreenProps } from '../../../navigation/route-params';
-import { useAccount } from '../../../providers/contexts';
-import { useToast } from '../../../providers/ToastProvider';
 import { spacing } from '../../../theme';
 import { RowList } from '../../ui/layout/RowList';
 import { Screen } from '../../ui/layout/Screen';
-import { useProGate } from '../billing/use-pro-gate';
 import { MeetupDialog } from '../connections/MeetupDialog';
 import { useVisibleConnections } from '../connections/use-visible-connections';
 import { NotificationWarning } from '../reminders/NotificationWarning';
@@ -21,10 +16,7 @@ import { FollowUpHeader } from './FollowUpHeader';
 import { FollowUpRow } from './FollowUpRow';
 import { TopTagsCard } from './TopTagsCard';
 
-export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
-  const account = useAccount();
-  const runWithPro = useProGate();
-  const showToast = useToast();
+export function InsightsScreen() {
   const connections = useVisibleConnections();
   const meetups = useRecords('meetups');
   const nowMs = useNowMs();
@@ -36,22 +28,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
     () => computeInsights(connections, meetups, nowMs),
     [connections, meetups, nowMs],
   );
-
-  const unmuteConnection = useAsyncAction(async ({ id }: Connection) => {
-    await setFollowUpMuted(account, id, false);
-    if (mutedFollowUps.length <= 1) setIsShowingMuted(false);
-  });
-  const muteConnection = useAsyncAction(async (connection: Connection) => {
-    await setFollowUpMuted(account, connection.id, true);
-    showToast({
-      message: `Muted ${connection.cardSnapshot.displayName}`,
-      action: { label: 'Undo', onPress: () => unmuteConnection.run(connection) },
-    });
-  });
-
-  function openReminderEditor({ id }: Connection) {
-    runWithPro('reminders', () => navigation.navigate('ReminderEditor', { connectionIds: [id] }));
-  }
+  if (isShowingMuted && mutedFollowUps.length === 0) setIsShowingMuted(false);
 
   return (
     <Screen title="Insights" isScrollable={false}>
@@ -76,12 +53,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
             connection={connection}
             hasReminder={remindedIds.has(connection.id)}
             nowMs={nowMs}
-            onOpen={() => navigation.navigate('ConnectionDetail', { connectionId: connection.id })}
-            onLogMeetup={() => setMeetupConnectionId(connection.id)}
-            onRemind={() => openReminderEditor(connection)}
-            onToggleMute={() =>
-              (connection.isFollowUpMuted ? unmuteConnection : muteConnection).run(connection)
-            }
+            onLogMeetup={setMeetupConnectionId}
           />
         )}
       />

@@ -1,7 +1,7 @@
-import { formatCount, type HeatmapDay } from '@wellmet/core';
+import { formatCount, type ActivityCounts } from '@wellmet/core';
 
 /** "3 new people, 1 meetup", summed over `days`. */
-export function describeActivity(days: readonly HeatmapDay[]): string {
+export function describeActivity(days: readonly ActivityCounts[]): string {
   const newConnectionCount = days.reduce((sum, day) => sum + day.newConnectionCount, 0);
   const meetupCount = days.reduce((sum, day) => sum + day.meetupCount, 0);
   const parts: string[] = [];

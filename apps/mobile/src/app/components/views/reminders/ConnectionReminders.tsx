@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Connection } from '@wellmet/core';
+import { listOpenReminders, type Connection } from '@wellmet/core';
 import BellPlus from 'lucide-react-native/icons/bell-plus';
+import { useRecords } from '../../../hooks/use-records';
 import { Section } from '../../ui/layout/Section';
 import { useProGate } from '../billing/use-pro-gate';
 import { NotificationWarning } from './NotificationWarning';
 import { ReminderRow } from './ReminderRow';
-import { useOpenReminders, useReminderNowMs } from './use-open-reminders';
+import { useReminderNowMs } from './use-open-reminders';
 
 export function ConnectionReminders({ connection }: { connection: Connection }) {
   const navigation = useNavigation();
   const runWithPro = useProGate();
-  const nowMs = useReminderNowMs();
-  const openReminders = useOpenReminders().filter(
-    ({ reminder }) => reminder.connectionId === connection.id,
-  );
+  const openReminders = listOpenReminders(useRecords('reminders'), [connection]);
+  const nowMs = useReminderNowMs(openReminders);
 
   function openEditor() {
     runWithPro('reminders', () =>
@@ -29,7 +28,7 @@ export function ConnectionReminders({ connection }: { connection: Connection }) 
     >
       {openReminders.length > 0 && <NotificationWarning topic="reminders" />}
       {openReminders.map((openReminder) => (
-        <ReminderRow key={openReminder.reminder.id} openReminder={openReminder} nowMs={nowMs} />
+        <ReminderRow key={openReminder.reminder.id} {...openReminder} nowMs={nowMs} />
       ))}
     </Section>
   );

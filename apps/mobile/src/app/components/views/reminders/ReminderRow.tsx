@@ -5,7 +5,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDayAndTime } from '../../../formatting/dates';
 import { spacing } from '../../../theme';
@@ -19,14 +19,17 @@ import { ReminderMenu } from './ReminderMenu';
 import { SnoozeSheet } from './SnoozeSheet';
 import { useCompleteReminder } from './use-complete-reminder';
 
-interface ReminderRowProps {
-  openReminder: OpenReminder;
+interface ReminderRowProps extends OpenReminder {
   nowMs: number;
   /** Omit on the person's own screen: the row then leads with the time, not the name. */
-  onOpenConnection?(): void;
+  onOpenConnection?(connectionId: string): void;
 }
 
-export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderRowProps) {
+export const ReminderRow = memo(function ReminderRow({
+  nowMs,
+  onOpenConnection,
+  ...openReminder
+}: ReminderRowProps) {
   const { reminder, connection, alertMs } = openReminder;
   const completeReminder = useCompleteReminder();
   const [openSheet, setOpenSheet] = useState<'menu' | 'snooze'>();
@@ -71,7 +74,7 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
         trailing={<IconButton icon={Ellipsis} label="Reminder options" onPress={openMenu} />}
         details={details}
         actions={isDue ? dueActions : []}
-        onPress={onOpenConnection ?? openMenu}
+        onPress={hasName ? () => onOpenConnection(connection.id) : openMenu}
       >
         {hasName && (
           <AppText variant="bodyStrong" numberOfLines={2}>
@@ -86,7 +89,7 @@ export function ReminderRow({ openReminder, nowMs, onOpenConnection }: ReminderR
       {openSheet === 'snooze' && <SnoozeSheet reminderId={reminder.id} onClose={closeSheet} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },

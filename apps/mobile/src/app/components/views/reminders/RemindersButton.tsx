@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { isReminderDue } from '@wellmet/core';
 import Bell from 'lucide-react-native/icons/bell';
-import { useStore } from 'zustand';
-import { useAccount } from '../../../providers/contexts';
 import { IconButton } from '../../ui/buttons/IconButton';
-import { useOpenReminders } from './use-open-reminders';
+import { useOpenReminders, useReminderNowMs } from './use-open-reminders';
 
 /** Not gated: a user whose Pro has lapsed still has reminders to finish. */
 export function RemindersButton() {
   const navigation = useNavigation();
-  const { reconciledAtMs } = useStore(useAccount().reminderScheduler.store);
-  const dueCount = useOpenReminders().filter(({ reminder }) =>
-    isReminderDue(reminder, reconciledAtMs),
-  ).length;
+  const openReminders = useOpenReminders();
+  const nowMs = useReminderNowMs(openReminders);
+  const dueCount = openReminders.filter(({ reminder }) => isReminderDue(reminder, nowMs)).length;
 
   return (
     <IconButton

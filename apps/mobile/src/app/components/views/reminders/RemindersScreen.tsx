@@ -1,6 +1,7 @@
 import { getReminderSection, type OpenReminder, type ReminderSection } from '@wellmet/core';
 import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '../../../navigation/route-params';
 import { spacing } from '../../../theme';
@@ -23,9 +24,13 @@ type ListItem = ReminderSection | OpenReminder;
 export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   const runWithPro = useProGate();
   const openReminders = useOpenReminders();
-  const nowMs = useReminderNowMs();
+  const nowMs = useReminderNowMs(openReminders);
   const hasConnections = useVisibleConnections().length > 0;
   const pickPerson = () => runWithPro('reminders', () => navigation.navigate('ReminderPerson'));
+  const openConnection = useCallback(
+    (connectionId: string) => navigation.navigate('ConnectionDetail', { connectionId }),
+    [navigation],
+  );
 
   if (openReminders.length === 0) {
     return (
@@ -64,11 +69,9 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
             <ReminderRow
               // Without a key, a recycled row would apply its open sheet to another reminder.
               key={item.reminder.id}
-              openReminder={item}
+              {...item}
               nowMs={nowMs}
-              onOpenConnection={() =>
-                navigation.navigate('ConnectionDetail', { connectionId: item.connection.id })
-              }
+              onOpenConnection={openConnection}
             />
           )
         }
@@ -77,11 +80,13 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>) {
   );
 }
 
+/** `openReminders` are earliest first, so no date is examined after the first upcoming one. */
 function insertSections(openReminders: readonly OpenReminder[], nowMs: number): ListItem[] {
   const items: ListItem[] = [];
   let currentSection: ReminderSection | undefined;
   for (const openReminder of openReminders) {
-    const section = getReminderSection(openReminder.alertMs, nowMs);
+    const section: ReminderSection =
+      currentSection === 'upcoming' ? 'upcoming' : getReminderSection(openReminder.alertMs, nowMs);
     if (section !== currentSection) items.push(section);
     currentSection = section;
     items.push(openReminder);

@@ -13,11 +13,12 @@ export function useOpenReminders(): OpenReminder[] {
   return useMemo(() => listOpenReminders(reminders, connections), [reminders, connections]);
 }
 
-/** The current time, which also advances at the moment that a reminder falls due. */
-export function useReminderNowMs(): number {
-  const reconciledAtMs = useStore(
+/** The current time, which also advances at the moment that one of `openReminders` falls due. */
+export function useReminderNowMs(openReminders: readonly OpenReminder[]): number {
+  const lastAlertMs = useStore(
     useAccount().reminderScheduler.store,
-    (state) => state.reconciledAtMs,
+    ({ reconciledAtMs }) =>
+      openReminders.findLast(({ alertMs }) => alertMs <= reconciledAtMs)?.alertMs,
   );
-  return Math.max(useNowMs(), reconciledAtMs);
+  return Math.max(useNowMs(), lastAlertMs ?? 0);
 }
