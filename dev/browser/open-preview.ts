@@ -8,6 +8,8 @@ export interface PreviewOptions {
   width?: number;
   height?: number;
   deviceScaleFactor?: number;
+  /** Requests the bundle without development checks, also from the Metro of `npm run dev`. */
+  isOptimized?: boolean;
 }
 
 export interface OpenPreview {
@@ -22,7 +24,7 @@ export interface OpenPreview {
 /** Opens the preview with empty storage and with accounts that the emulators have not seen. */
 export async function openPreview(
   browser: Browser,
-  { phoneCount, width = 375, height = 740, deviceScaleFactor = 1 }: PreviewOptions,
+  { phoneCount, width = 375, height = 740, deviceScaleFactor = 1, isOptimized }: PreviewOptions,
 ): Promise<OpenPreview> {
   const context = await browser.newContext({
     viewport: { width: phoneCount * (width + 24) + 80, height: height + 120 },
@@ -32,6 +34,11 @@ export async function openPreview(
   await context.addInitScript('window.__name = (target) => target');
   // Holding Metro's sockets keeps a saved file from reloading the page during a run.
   await context.routeWebSocket(/\/(hot|message)/, () => {});
+  if (isOptimized) {
+    await context.route(/\.bundle\?/, (route) =>
+      route.fallback({ url: route.request().url().replace('dev=true', 'dev=false') }),
+    );
+  }
   const page = await context.newPage();
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
