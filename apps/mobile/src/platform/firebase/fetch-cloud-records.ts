@@ -38,7 +38,8 @@ export async function fetchCloudChanges(
 ): Promise<ChangePage> {
   const cursors: DeviceCursors = JSON.parse(cursor);
   const queries = createChangeQueries(firestore, target, cursors);
-  const pages = await awaitResponse(Promise.all(queries.map(getDocsFromServer)));
+  const requests = queries.map((changes) => getDocsFromServer(changes));
+  const pages = await awaitResponse(Promise.all(requests));
   const snapshots = pages.flatMap(({ docs }) => docs);
   for (const snapshot of snapshots) {
     const { seconds, nanoseconds } = snapshot.get('updatedAt');
