@@ -33,7 +33,7 @@ function useRadioProblem(): BluetoothProblem | undefined {
     return {
       icon: BluetoothOff,
       title: 'Bluetooth is off',
-      message: 'Turn it on in your phone’s settings to swap cards.',
+      message: 'Turn it on in your phone’s settings to reach people nearby.',
     };
   }
   if (bluetoothState === 'unsupported') {
@@ -59,7 +59,7 @@ export function useScanProblem(): BluetoothProblem | undefined {
       icon: MapPinOff,
       title: 'Turn on Location to find people',
       message:
-        'This version of Android needs it for Bluetooth. Swapping cards doesn’t read where you are.',
+        'This version of Android needs it for Bluetooth. Finding people doesn’t read where you are.',
       action,
     };
   }
