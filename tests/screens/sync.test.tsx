@@ -3,6 +3,7 @@ import {
   buildConnection,
   createSampleConnections,
 } from '@wellmet/dev/sample-data/sample-connections';
+import { buildPlace } from '@wellmet/dev/sample-data/sample-places';
 import { buildReminder } from '@wellmet/dev/sample-data/sample-reminders';
 import { createAppWorld } from '../support/app-world';
 
@@ -29,15 +30,20 @@ async function launchSyncedAda(options?) {
 }
 
 describe('the sync offer', () => {
-  async function openConnections(connectionCount: number) {
+  async function openConnections(connectionCount: number, recoveredRecords = []) {
     const connections = createSampleConnections(connectionCount, Date.parse('2027-03-01'));
-    const { ada } = await launchAda({ records: { connections } });
+    const { ada } = await launchAda({ records: { connections, recoveredRecords } });
     await ada.press('Connections');
     return ada;
   }
 
   it('is absent with four connections', async () => {
     const ada = await openConnections(4);
+    expect(ada.screen.queryByText('Keep your notes safe')).toBeNull();
+  });
+
+  it('is absent while a recovered item is shown', async () => {
+    const ada = await openConnections(5, [createRecoveredRecord('connections', BEN)]);
     expect(ada.screen.queryByText('Keep your notes safe')).toBeNull();
   });
 
@@ -173,4 +179,20 @@ it('restores a recovered connection from the notice on Connections', async () =>
   await ada.press('Review');
   await ada.press('Restore: Ben Lindqvist');
   expect(await ada.readRecords('connections')).toEqual([BEN]);
+});
+
+it('keeps a place’s note that arrives while its editor is open', async () => {
+  const place = buildPlace('Lumen');
+  const { world, ada } = await launchSyncedAda({ records: { places: [place] } });
+  for (const name of ['Back', 'Back', 'Places', 'Lumen', 'Edit place']) await ada.press(name);
+  await ada.fill('Private note', 'Quiet');
+
+  const { copiesByUserId, commitWrites } = world.server.records;
+  const json = JSON.stringify({ ...place, note: 'Cash only' });
+  commitWrites({ userId: 'ada', epoch: copiesByUserId.get('ada').epoch, deviceId: 'second' }, [
+    { key: 'places.lumen', json, revision: 2, writeId: 'write' },
+  ]);
+  await world.runAction(() => ada.fakes.appLifecycle.setState('active'));
+  await ada.press('Save');
+  expect(await ada.readRecords('places')).toMatchObject([{ note: 'Quiet\n\nCash only' }]);
 });
