@@ -1,8 +1,9 @@
 import { getLeadingPlayer, getOtherPlayer, type PlayerRole } from '@wellmet/core';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { MatchSession } from '../../../../../client/multiplayer/match-session';
+import { useAnnouncement } from '../../../../hooks/use-announcement';
 import { useOwnProfile } from '../../../../hooks/use-records';
 import { colors, spacing } from '../../../../theme';
 import { playerColors } from '../../../../theme/two-player-colors';
@@ -54,10 +55,9 @@ export function MatchFrame({
   const winner = game.isFinished ? getLeadingPlayer(game.scores) : null;
   const headlineColor =
     highlightedPlayer === ownRole ? playerColors[ownRole].solid : colors.textMuted;
-  const announcement = result ? `${result.title} ${result.message} ${result.hint}` : headline;
 
   useLeaveGuard(result === undefined);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(result ? `${result.title} ${result.message} ${result.hint}` : headline);
   useOnIncrease(winCounts[ownRole], () => {
     sounds.playEffect('matchWon');
     playHaptic('success');

@@ -1,10 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GameInvitation } from '../../../../../client/multiplayer/game-invitation';
 import type { SoundSet } from '../../../../../client/services/audio-player';
+import { useAnnouncement } from '../../../../hooks/use-announcement';
 import { colors, MAX_PINNED_FONT_SCALE, motion, radii, sizes, spacing } from '../../../../theme';
 import { Button } from '../../../ui/buttons/Button';
 import { IconButton } from '../../../ui/buttons/IconButton';
@@ -36,11 +37,11 @@ export function InvitationBanner({
   const sounds = useGameSounds(SOUND_SET, true);
   const message = `wants to play ${TWO_PLAYER_GAMES[gameId].title}`;
 
+  useAnnouncement(`${opponent.displayName} ${message}`);
   useEffect(() => {
     sounds.playEffect('invitation');
     playHaptic('soft');
-    AccessibilityInfo.announceForAccessibility(`${opponent.displayName} ${message}`);
-  }, [message, opponent, sounds]);
+  }, [sounds]);
 
   return (
     <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
