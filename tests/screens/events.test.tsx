@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@wellmet/core';
+import { EventDetailScreen } from '@wellmet/mobile/src/app/components/views/events/EventDetailScreen';
 import { parse } from 'csv-parse/sync';
 import { EXPO_BANNER_LABEL, launchAtExpoDay, NOW_MS } from '../support/event-phone';
 import { swapCardsOnScreen } from '../support/exchange-actions';
@@ -127,6 +128,14 @@ it('deleting an event keeps its people and their tags', async () => {
   expect(ada.screen.getByRole('heading', { name: 'Nearby' })).toBeOnTheScreen();
   expect(await ada.readRecords('events')).toEqual([]);
   expect(await ada.readRecords('connections')).toEqual(connections);
+});
+
+it('offers a way back from an event whose record is missing', async () => {
+  const { world, ada } = await openDirectory();
+  const { navigation } = ada.screen.UNSAFE_getByType(EventDetailScreen).props;
+  await world.runAction(() => navigation.setParams({ eventId: 'deleted' }));
+  await ada.press('Go back');
+  expect(ada.screen.getByRole('heading', { name: 'Nearby' })).toBeOnTheScreen();
 });
 
 it('Event Mode opens the Paywall for a free user', async () => {

@@ -162,3 +162,11 @@ describe('a received recommendation', () => {
     expect(ben.screen.getByText('From Ada Okafor')).toBeOnTheScreen();
   });
 });
+
+it('titles the list like the chip that opens it', async () => {
+  const records = { connections: [ADA], recommendations: [RECEIVED] };
+  const ben = await createAppWorld().launchApp('Ben Lindqvist', { records });
+  await ben.press('Connections');
+  await ben.press('Recommendations');
+  expect(ben.screen.getByRole('heading', { name: 'Recommendations' })).toBeOnTheScreen();
+});

@@ -18,6 +18,12 @@ async function openScanner(records = {}) {
 }
 
 describe('Scanner', () => {
+  it('turns the torch on with the flashlight button', async () => {
+    const ada = await openScanner();
+    await ada.press('Turn flashlight on');
+    expect(ada.fakes.qrScanner.getProps().isTorchOn).toBe(true);
+  });
+
   it('saves a card only after its preview is confirmed', async () => {
     const ada = await openScanner();
     await ada.scanText(INVITE_LINK);
