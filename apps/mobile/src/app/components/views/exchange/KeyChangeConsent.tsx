@@ -1,11 +1,13 @@
 import type { Connection } from '@wellmet/core';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { KeyChange } from '../../../../client/exchange/card-notices';
 import { acceptKeyChange, dismissKeyChange } from '../../../../client/exchange/key-change';
 import { formatDate, formatTime } from '../../../formatting/dates';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
+import { spacing } from '../../../theme';
 import { Button } from '../../ui/buttons/Button';
 import { AppText } from '../../ui/elements/AppText';
 import { Banner } from '../../ui/elements/Banner';
@@ -48,10 +50,27 @@ export function KeyChangeConsent({ connection, keyChange }: KeyChangeConsentProp
             {formatDate(receivedAt)} at {formatTime(receivedAt)}. Your notes stay either way.
           </AppText>
           <ProfileCard card={profile} />
-          <Button variant="danger" label="Replace saved card" onPress={() => answer.run(true)} />
-          <Button variant="plain" label="Keep saved card" onPress={() => answer.run(false)} />
+          <View style={styles.answers}>
+            <Button
+              variant="secondary"
+              label="Keep saved card"
+              onPress={() => answer.run(false)}
+              style={styles.answer}
+            />
+            <Button
+              variant="danger"
+              label="Replace saved card"
+              onPress={() => answer.run(true)}
+              style={styles.answer}
+            />
+          </View>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  answers: { flexDirection: 'row', gap: spacing.sm },
+  answer: { flex: 1 },
+});
