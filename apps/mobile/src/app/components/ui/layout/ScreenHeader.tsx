@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_PINNED_FONT_SCALE, sizes, spacing } from '../../../theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../elements/AppText';
 
-/** What fits between two buttons in a 320-point window. */
-const MAX_FULL_SIZE_TITLE_LENGTH = 13;
+const AVERAGE_TITLE_CHARACTER_WIDTH = 14;
+/** The gutter, one button and its gap. */
+const SIDE_WIDTH = spacing.lg + sizes.touchTarget + spacing.sm;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -21,12 +22,14 @@ export function ScreenHeader({
   headerLeft = <BackButton />,
   headerRight,
 }: ScreenHeaderProps) {
+  const availableWidth = useWindowDimensions().width - 2 * SIDE_WIDTH;
+  const isTitleLong = title.length * AVERAGE_TITLE_CHARACTER_WIDTH > availableWidth;
   return (
     <View style={styles.header}>
       <View style={styles.slot}>{headerLeft}</View>
       <AppText
         role={title ? 'heading' : undefined}
-        variant={title.length > MAX_FULL_SIZE_TITLE_LENGTH ? 'subheading' : 'title'}
+        variant={isTitleLong ? 'subheading' : 'title'}
         isCentered
         numberOfLines={1}
         adjustsFontSizeToFit
