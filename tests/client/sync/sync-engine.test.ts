@@ -54,6 +54,7 @@ describe('uploading', () => {
     const { world, ada } = await startAda();
     const timerCount = world.clock.getTimerCount();
     await enableSync(ada);
+    await world.clock.advance(DAY_MS);
     expect(world.clock.getTimerCount()).toBe(timerCount);
   });
 
