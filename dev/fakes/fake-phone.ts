@@ -12,6 +12,7 @@ import { createFakeDeviceContacts } from './fake-device-contacts';
 import type { FakeEnvironment } from './fake-environment';
 import { createFakeFilePicker } from './fake-file-picker';
 import { createFakeGeolocation } from './fake-geolocation';
+import { createFakeInstallation } from './fake-installation';
 import { createFakeLinking } from './fake-linking';
 import { createFakeLocalNotifications } from './fake-local-notifications';
 import { createFakeMotionSensor } from './fake-motion-sensor';
@@ -61,6 +62,7 @@ export function createFakePhone(
     random: createSeededRandom(world.random.createUuid()),
     keyValueStorage: createFakeKeyValueStorage(disk),
     fileStorage: createFakeFileStorage(disk),
+    installation: createFakeInstallation(),
     appLifecycle,
     networkStatus: network,
     bluetoothCentral: bluetooth.central,

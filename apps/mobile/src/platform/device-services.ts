@@ -9,6 +9,7 @@ import { createDeviceContacts } from './device-contacts';
 import { createFilePicker } from './file-picker';
 import { createFileStorage } from './file-storage';
 import { createGeolocation } from './geolocation';
+import { createInstallation } from './installation';
 import { createKeyValueStorage } from './key-value-storage';
 import { createLinking } from './linking';
 import { createLocalNotifications } from './local-notifications';
@@ -26,6 +27,7 @@ export function createDeviceServices(): DeviceServices {
     random: createRandomSource(),
     keyValueStorage: createKeyValueStorage(),
     fileStorage: createFileStorage(),
+    installation: createInstallation(),
     appLifecycle: createAppLifecycle(),
     networkStatus: createNetworkStatus(),
     bluetoothCentral: createBluetoothCentral(),

@@ -12,6 +12,7 @@ import type { DeviceContacts } from './device-contacts';
 import type { FilePicker } from './file-picker';
 import type { FileStorage } from './file-storage';
 import type { Geolocation } from './geolocation';
+import type { Installation } from './installation';
 import type { KeyValueStorage } from './key-value-storage';
 import type { Linking } from './linking';
 import type { LocalNotifications } from './local-notifications';
@@ -32,6 +33,7 @@ export interface DeviceServices {
   random: RandomSource;
   keyValueStorage: KeyValueStorage;
   fileStorage: FileStorage;
+  installation: Installation;
   appLifecycle: AppLifecycle;
   networkStatus: NetworkStatus;
   bluetoothCentral: BluetoothCentral;
