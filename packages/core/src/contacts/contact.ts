@@ -1,5 +1,5 @@
 import type { Connection } from '../connections/connection';
-import { DEFAULT_CARD_THEME } from '../profile/card-themes';
+import { deriveThemeId } from '../profile/card-themes';
 import type { CardFields, Link } from '../profile/profile';
 import type { Social } from '../profile/social-networks';
 
@@ -25,7 +25,7 @@ export type PartialContact = Pick<Contact, 'displayName'> & Partial<Contact>;
 
 export function toCardFields(contact: Contact): CardFields {
   const { displayName, headline, company, message, links, socials, phones, emails } = contact;
-  const themeId = contact.themeId ?? DEFAULT_CARD_THEME.id;
+  const themeId = contact.themeId ?? deriveThemeId(displayName);
   return { displayName, headline, company, message, themeId, links, socials, phones, emails };
 }
 

@@ -1,5 +1,4 @@
 import type { Connection } from '../connections/connection';
-import { CARD_THEMES } from '../profile/card-themes';
 import { toCardFields, type Contact } from './contact';
 import type { ContactFileError } from './contact-file-result';
 import { createImportIndex } from './import-index';
@@ -88,8 +87,7 @@ export function* planImport(
 function createImportedConnection(contact: Contact, { now, createId }: ImportContext): Connection {
   const id = createId();
   const metAt = contact.metAt ?? now;
-  const themeId = contact.themeId ?? deriveThemeId(contact.displayName);
-  const card = toCardFields({ ...contact, ...removeRepeatedDetails(contact), themeId });
+  const card = toCardFields({ ...contact, ...removeRepeatedDetails(contact) });
   return {
     id,
     creationSource: 'import',
@@ -102,9 +100,4 @@ function createImportedConnection(contact: Contact, { now, createId }: ImportCon
     createdAt: now,
     blocked: false,
   };
-}
-
-/** Varies with the name, so that an imported list is not all one colour. */
-function deriveThemeId(displayName: string): string | undefined {
-  return CARD_THEMES[(displayName.charCodeAt(0) + displayName.length) % CARD_THEMES.length]?.id;
 }

@@ -30,3 +30,9 @@ export const CARD_THEMES: readonly CardTheme[] = [
 export function getCardTheme(themeId: string | undefined): CardTheme {
   return CARD_THEMES.find((theme) => theme.id === themeId) ?? DEFAULT_CARD_THEME;
 }
+
+/** For a person who has not chosen a theme. It varies with `key`, so a list is not one colour. */
+export function deriveThemeId(key: string): string {
+  const checksum = Array.from(key).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return (CARD_THEMES[checksum % CARD_THEMES.length] ?? DEFAULT_CARD_THEME).id;
+}

@@ -1,5 +1,5 @@
 import {
-  DEFAULT_CARD_THEME,
+  deriveThemeId,
   mergeContact,
   toCardFields,
   type Connection,
@@ -15,7 +15,7 @@ export function saveMetPerson(
   account: AccountContext,
   { displayName, notes }: MetPersonForm,
 ): Promise<Connection> {
-  const card = { displayName, themeId: DEFAULT_CARD_THEME.id, links: [], socials: [] };
+  const card = { displayName, themeId: deriveThemeId(displayName), links: [], socials: [] };
   return createConnection(account, {
     cardSnapshot: createCardSnapshot(account, card),
     creationSource: 'manual',

@@ -1,4 +1,4 @@
-import { CARD_THEMES, toJpegDataUri, type RoomAttendee } from '@wellmet/core';
+import { deriveThemeId, toJpegDataUri, type RoomAttendee } from '@wellmet/core';
 import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useMemo } from 'react';
@@ -7,16 +7,10 @@ import { Avatar } from '../../ui/elements/Avatar';
 import { Badge } from '../../ui/elements/Badge';
 import { ListRow } from '../../ui/elements/ListRow';
 
-/** A room does not disclose a stranger's theme, so the avatar's colour derives from the user id. */
-function pickThemeId(userId: string): string | undefined {
-  const checksum = Array.from(userId).reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return CARD_THEMES[checksum % CARD_THEMES.length]?.id;
-}
-
 export function AttendeeRow({ attendee, onPress }: { attendee: RoomAttendee; onPress(): void }) {
   const { userId, displayName, photo, connection } = attendee;
   const dataUri = useMemo(() => photo && toJpegDataUri(photo), [photo]);
-  const themeId = connection?.cardSnapshot.themeId ?? pickThemeId(userId);
+  const themeId = connection?.cardSnapshot.themeId ?? deriveThemeId(userId);
 
   return (
     <ListRow
