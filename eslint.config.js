@@ -28,16 +28,16 @@ const WORKFLOW_IMPORTS = {
   message: 'An adapter imports only client/services.',
 };
 
-function restrictImports(files, patterns) {
-  return {
-    files,
-    ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
-  };
+function restrictImports(patterns) {
+  return { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] };
 }
 
 function restrictPhoneImports(directory, patterns) {
-  return restrictImports([`${directory}/**`], [NODE_IMPORTS, PACKAGE_ROOT_IMPORTS, ...patterns]);
+  return {
+    files: [`${directory}/**`],
+    ignores: TEST_FILES,
+    rules: restrictImports([NODE_IMPORTS, PACKAGE_ROOT_IMPORTS, ...patterns]),
+  };
 }
 
 module.exports = defineConfig([
@@ -61,7 +61,7 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  restrictImports(['apps/**', 'packages/**'], []),
+  { files: ['apps/**', 'packages/**'], rules: restrictImports([]) },
   restrictPhoneImports('packages/core', [NATIVE_IMPORTS]),
   restrictPhoneImports('apps/mobile/src/client', [NATIVE_IMPORTS, APP_IMPORTS, PLATFORM_IMPORTS]),
   restrictPhoneImports('apps/mobile/src/app', [PLATFORM_IMPORTS]),

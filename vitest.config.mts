@@ -5,7 +5,13 @@ const TIMEOUTS = { testTimeout: 60_000, hookTimeout: 60_000 };
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{apps,packages,dev}/**/*.test.ts'], ...TIMEOUTS } },
+      {
+        test: {
+          name: 'unit',
+          include: ['{apps,packages,dev}/**/*.test.ts', 'tests/core/*.test.ts'],
+          ...TIMEOUTS,
+        },
+      },
       { test: { name: 'client', include: ['tests/client/**/*.test.ts'], ...TIMEOUTS } },
       { test: { name: 'build', include: ['tests/build/**/*.test.ts'], ...TIMEOUTS } },
       {

@@ -1,9 +1,13 @@
+import {
+  DAY_MS,
+  computeHeatmap,
+  computeInsights,
+  getHeatmapBucket,
+  toIsoDateTime,
+} from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { format } from 'date-fns/format';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { DAY_MS, toIsoDateTime } from '../common';
-import { computeInsights } from './compute-insights';
-import { computeHeatmap, getHeatmapBucket } from './heatmap';
 
 const NOW_MS = Date.parse('2027-04-14T12:00:00Z');
 

@@ -1,6 +1,6 @@
+import { getEveningNoteEntries } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { getEveningNoteEntries } from './evening-notes';
 
 describe.each([
   ['UTC', 'Z'],

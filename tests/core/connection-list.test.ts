@@ -1,11 +1,11 @@
-import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
-import { expect, it } from 'vitest';
 import {
   excludeBlockedConnections,
   filterConnectionsByEvent,
   filterConnectionsByTag,
   sortConnections,
-} from './connection-list';
+} from '@wellmet/core';
+import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
+import { expect, it } from 'vitest';
 
 const getNames = (connections) => connections.map(({ cardSnapshot }) => cardSnapshot.displayName);
 

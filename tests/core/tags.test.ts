@@ -1,7 +1,6 @@
+import { addTags, getTagUsage, suggestTags } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { expect, it } from 'vitest';
-import { getTagUsage, suggestTags } from './tag-usage';
-import { addTags } from './tags';
 
 const tagUsage = getTagUsage([
   buildConnection('Ben', { tags: ['Café', 'investor'] }),

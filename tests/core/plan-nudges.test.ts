@@ -1,9 +1,8 @@
+import { canShowPushedNudge, listOpenReminders, planNudges } from '@wellmet/core';
 import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
 import { buildReminder } from '@wellmet/dev/sample-data/sample-reminders';
 import { format } from 'date-fns/format';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
-import { listOpenReminders } from './open-reminders';
-import { canShowPushedNudge, planNudges } from './plan-nudges';
 
 const buildPerson = (localTime: string, overrides = {}) =>
   buildConnection(localTime, { metAt: new Date(localTime).toISOString(), ...overrides });

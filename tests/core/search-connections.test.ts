@@ -1,11 +1,10 @@
+import { createConnectionSearch, getSearchExcerpts, searchConnections } from '@wellmet/core';
 import {
   buildConnection,
   createSampleConnections,
 } from '@wellmet/dev/sample-data/sample-connections';
 import { array, assert, constantFrom, property } from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { createConnectionSearch, searchConnections } from './search-connections';
-import { getSearchExcerpts } from './search-excerpts';
 
 const zoe = buildConnection('Zoë Sørensen', {
   card: { headline: 'Robotics engineer', company: 'Tessel' },
