@@ -17,7 +17,10 @@ export function mergeFields<Value extends SyncValue>({
   return Object.fromEntries(entries);
 }
 
-function mergeField(fieldName: string, { base, local, remote }: MergeInput<unknown>): unknown {
+export function mergeField(
+  fieldName: string,
+  { base, local, remote }: MergeInput<unknown>,
+): unknown {
   if (isSameField(local, remote) || isSameField(local, base)) return remote;
   if (isSameField(remote, base)) return local;
 

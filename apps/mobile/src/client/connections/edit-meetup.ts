@@ -1,4 +1,4 @@
-import { findActiveEvent, type Meetup } from '@wellmet/core';
+import { CodedError, findActiveEvent, mergeEdit, type Meetup } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 import { recordInteraction } from './record-interaction';
 
@@ -11,15 +11,21 @@ function getEventIdAt(account: AccountContext, meetup: Meetup, date: string): st
   return findActiveEvent(events, Date.parse(date))?.id;
 }
 
+/**
+ * Keeps what sync has changed since the editor loaded `initial`. Rejects with `meetupDeleted` if
+ * sync has deleted the record.
+ */
 export async function editMeetup(
   account: AccountContext,
-  { id, connectionId, date, note }: Pick<Meetup, 'id' | 'connectionId' | 'date' | 'note'>,
+  { id, date, note }: Pick<Meetup, 'id' | 'date' | 'note'>,
+  initial?: Meetup,
 ): Promise<void> {
-  await account.records.meetups.update(id, (meetup) => ({
-    ...meetup,
-    date,
-    note,
-    eventId: getEventIdAt(account, meetup, date),
-  }));
-  await recordInteraction(account, connectionId, date);
+  const { meetups } = account.records;
+  await meetups.update(id, (current) => {
+    const fields = mergeEdit({ initial, edited: { date, note }, current });
+    return { ...current, ...fields, eventId: getEventIdAt(account, current, fields.date) };
+  });
+  const meetup = meetups.get(id);
+  if (!meetup) throw new CodedError('meetupDeleted', `meetup id ${id} does not exist`);
+  await recordInteraction(account, meetup.connectionId, meetup.date);
 }

@@ -1,4 +1,10 @@
-import { applyEventRename, toIsoDateTime, type EventFields } from '@wellmet/core';
+import {
+  applyEventRename,
+  CodedError,
+  mergeEventEdit,
+  toIsoDateTime,
+  type EventFields,
+} from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
 /** Resolves with the new event's id. */
@@ -8,29 +14,36 @@ export async function createEvent(account: AccountContext, fields: EventFields):
   return id;
 }
 
-/** A new name is applied to the people first met at the event. A new end restarts a stopped event. */
+/**
+ * A new name is applied to the people first met at the event. A new end restarts a stopped event.
+ * Keeps what sync has changed since the editor loaded `initial`. Rejects with `eventDeleted` if
+ * sync has deleted the record.
+ */
 export async function updateEvent(
   account: AccountContext,
   eventId: string,
-  fields: EventFields,
+  edited: EventFields,
+  initial?: EventFields,
 ): Promise<void> {
   const { connections, events } = account.records;
-  const oldName = events.get(eventId)?.name;
+  const oldEvent = events.get(eventId);
+  const { name } = oldEvent ? mergeEventEdit({ initial, edited, current: oldEvent }) : edited;
   // The event is written last, so a retry after a failed write still knows the old name.
-  if (oldName !== undefined && oldName !== fields.name) {
+  if (oldEvent && oldEvent.name !== name) {
     const connectionIds = connections
       .getAll()
       .filter((connection) => connection.eventId === eventId)
       .map(({ id }) => id);
     await connections.updateMany(connectionIds, (connection) =>
-      applyEventRename(connection, oldName, fields.name),
+      applyEventRename(connection, oldEvent.name, name),
     );
   }
-  await events.update(eventId, (event) => ({
-    ...event,
-    ...fields,
-    active: event.active || fields.endAt !== event.endAt,
-  }));
+  await events.update(eventId, (current) => {
+    const fields = mergeEventEdit({ initial, edited, current });
+    return { ...current, ...fields, active: current.active || fields.endAt !== current.endAt };
+  });
+  if (!events.get(eventId))
+    throw new CodedError('eventDeleted', `eventId ${eventId} does not exist`);
 }
 
 export function stopEvent(account: AccountContext, eventId: string): Promise<void> {

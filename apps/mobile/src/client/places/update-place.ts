@@ -1,4 +1,4 @@
-import { CodedError, mergeRecordValues, type Place, type PlaceFields } from '@wellmet/core';
+import { CodedError, mergeEdit, type Place, type PlaceFields } from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
 /** Rejects with `placeDeleted` if sync has deleted the record. */
@@ -14,17 +14,14 @@ export async function updatePlace(
   }
 }
 
-/** Also keeps what sync has changed since the editor opened with `base`. */
+/** Keeps what sync has changed since the editor loaded `initial`. */
 export function savePlaceEdit(
   account: AccountContext,
-  base: Place,
-  fields: PlaceFields,
+  initial: Place,
+  edited: PlaceFields,
 ): Promise<void> {
-  // The edit is `remote`, because that side wins a conflict in a field other than the note.
-  const remote = { ...base, ...fields };
-  return updatePlace(
-    account,
-    base.id,
-    (local) => mergeRecordValues('places', { base, local, remote }) as Place,
-  );
+  return updatePlace(account, initial.id, (current) => ({
+    ...current,
+    ...mergeEdit({ initial, edited, current }),
+  }));
 }

@@ -1,4 +1,10 @@
-import { getConnectionId, toIsoDateTime, type CardFields, type Profile } from '@wellmet/core';
+import {
+  getConnectionId,
+  mergeOwnCardEdit,
+  toIsoDateTime,
+  type CardFields,
+  type Profile,
+} from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 import type { EncodedPhoto } from './pick-photo';
 
@@ -17,29 +23,35 @@ export function getThumbnailName(photoName: string): string {
   return `thumbnail-${photoName}`;
 }
 
-/** `photo` is a new photo, null to remove the current one, or undefined to keep it. */
+/**
+ * `photo` is a new photo, null to remove the current one, or undefined to keep it. Keeps what sync
+ * has changed since the editor loaded `initial`.
+ */
 export async function saveOwnProfile(
   account: AccountContext,
   card: CardFields,
   photo?: EncodedPhoto | null,
+  initial?: CardFields,
 ): Promise<void> {
-  const previous = getOwnProfile(account);
-  let photoUri = photo === null ? undefined : previous?.photoUri;
+  let newPhotoUri: string | undefined;
   if (photo) {
-    photoUri = await account.photos.addPhoto(photo.photoBytes);
-    await account.photos.writePhoto(getThumbnailName(photoUri), photo.thumbnailBytes);
+    newPhotoUri = await account.photos.addPhoto(photo.photoBytes);
+    await account.photos.writePhoto(getThumbnailName(newPhotoUri), photo.thumbnailBytes);
   }
 
-  await account.records.profiles.save({
-    ...previous,
-    ...card,
+  const applyEdit = (current?: Profile): Profile => ({
+    ...current,
+    ...(current ? mergeOwnCardEdit({ initial, edited: card, current }) : card),
     id: getOwnProfileId(account.userId),
-    photoUri,
-    version: (previous?.version ?? 0) + 1,
+    photoUri: photo === undefined ? current?.photoUri : newPhotoUri,
+    version: (current?.version ?? 0) + 1,
     updatedAt: toIsoDateTime(account.services.clock.getNowMs()),
   });
+  const previous = getOwnProfile(account);
+  if (previous) await account.records.profiles.update(previous.id, applyEdit);
+  else await account.records.profiles.save(applyEdit());
 
-  if (previous?.photoUri && previous.photoUri !== photoUri) {
+  if (previous?.photoUri && previous.photoUri !== getOwnProfile(account)?.photoUri) {
     await account.photos.deletePhoto(previous.photoUri);
     await account.photos.deletePhoto(getThumbnailName(previous.photoUri));
   }

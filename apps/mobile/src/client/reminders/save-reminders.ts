@@ -1,4 +1,10 @@
-import { applyReminderEvent, CodedError, createReminder, type ReminderFields } from '@wellmet/core';
+import {
+  applyReminderEvent,
+  CodedError,
+  createReminder,
+  mergeEdit,
+  type ReminderFields,
+} from '@wellmet/core';
 import type { AccountContext } from '../account/account-context';
 
 interface ReminderTarget {
@@ -9,11 +15,13 @@ interface ReminderTarget {
 /**
  * Creates or edits one reminder per target. The caller fixes the ids beforehand, so a retry after
  * a partial write adds no duplicates. Rejects with `connectionDeleted` if no target's person exists.
+ * An edit keeps what sync has changed since the editor loaded `initial`.
  */
 export async function saveReminders(
   { records }: AccountContext,
   targets: readonly ReminderTarget[],
   fields: ReminderFields,
+  initial?: ReminderFields,
 ): Promise<void> {
   const existingTargets = targets.filter(({ connectionId }) =>
     records.connections.get(connectionId),
@@ -21,12 +29,16 @@ export async function saveReminders(
   if (existingTargets.length === 0)
     throw new CodedError('connectionDeleted', `none of ${targets.length} targets has a connection`);
 
-  await records.reminders.saveMany(
-    existingTargets.map(({ reminderId, connectionId }) => {
-      const savedReminder = records.reminders.get(reminderId);
-      return savedReminder
-        ? applyReminderEvent(savedReminder, { type: 'edit', fields })
-        : createReminder(reminderId, connectionId, fields);
+  const reminderIds = existingTargets.map(({ reminderId }) => reminderId);
+  await records.reminders.updateMany(reminderIds, (current) =>
+    applyReminderEvent(current, {
+      type: 'edit',
+      fields: mergeEdit({ initial, edited: fields, current }),
     }),
+  );
+  await records.reminders.saveMany(
+    existingTargets
+      .filter(({ reminderId }) => !records.reminders.get(reminderId))
+      .map(({ reminderId, connectionId }) => createReminder(reminderId, connectionId, fields)),
   );
 }

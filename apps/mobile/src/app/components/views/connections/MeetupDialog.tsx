@@ -29,6 +29,7 @@ export function MeetupDialog({ connectionId, meetupId, onClose }: MeetupDialogPr
   // Fixed for the dialog's lifetime, so that a second tap or a retry logs no second meetup.
   const [id] = useState(() => meetupId ?? random.createUuid());
   const meetup = useRecord('meetups', id);
+  const [initialMeetup] = useState(meetup);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(createMeetupFormSchema(clock.getNowMs)),
     defaultValues: { date: new Date(meetup?.date ?? clock.getNowMs()), note: meetup?.note ?? '' },
@@ -42,7 +43,9 @@ export function MeetupDialog({ connectionId, meetupId, onClose }: MeetupDialogPr
 
   function saveMeetup({ date, note }: MeetupFormValues) {
     const fields = { id, connectionId, date: date.toISOString(), note };
-    return closeAfterWrite(meetup ? editMeetup(account, fields) : logMeetup(account, fields));
+    return closeAfterWrite(
+      meetup ? editMeetup(account, fields, initialMeetup) : logMeetup(account, fields),
+    );
   }
 
   async function deleteMeetup() {

@@ -1,4 +1,5 @@
 import type { CardFields } from '@wellmet/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   createCardSnapshot,
@@ -25,15 +26,15 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
   const connectionId = route.params?.connectionId;
   const account = useAccount();
   const showToast = useToast();
-  const savedCard = useRecord('connections', connectionId)?.cardSnapshot;
-  const { control, handleSubmit, formState } = useCardForm(savedCard ?? {});
+  const [initialCard] = useState(useRecord('connections', connectionId)?.cardSnapshot);
+  const { control, handleSubmit, formState } = useCardForm(initialCard ?? {});
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const themeId = useWatch({ control, name: 'themeId' });
 
   const saveCard = useAsyncAction(
     async (card: CardFields) => {
       if (connectionId) {
-        await editConnectionCard(account, connectionId, card);
+        await editConnectionCard(account, connectionId, card, initialCard);
         disableDiscardGuard();
         return navigation.goBack();
       }
@@ -65,7 +66,7 @@ export function PersonEditorScreen({ navigation, route }: ScreenProps<'PersonEdi
         </AppText>
       )}
       <NameFields control={control} />
-      {savedCard?.message ? (
+      {initialCard?.message ? (
         <FormTextField control={control} name="message" label="Personal message" multiline />
       ) : null}
       <ContactFields control={control} />

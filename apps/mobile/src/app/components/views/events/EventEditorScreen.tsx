@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createEventFormSchema, toEventFormValues, type EventFields } from '@wellmet/core';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { createEvent, updateEvent } from '../../../../client/events/edit-event';
 import { useAsyncAction } from '../../../hooks/use-async-action';
@@ -13,15 +14,17 @@ import { FormTextField } from '../../ui/inputs/FormTextField';
 import { Screen } from '../../ui/layout/Screen';
 import { OverlapNotice } from './OverlapNotice';
 
+const ERROR_MESSAGES = { eventDeleted: 'This event was deleted on another phone.' };
+
 export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEditor'>) {
   const eventId = route.params?.eventId;
   const account = useAccount();
   const { clock } = account.services;
-  const editedEvent = useRecord('events', eventId);
+  const [initialEvent] = useState(useRecord('events', eventId));
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createEventFormSchema(clock.getNowMs, editedEvent)),
-    defaultValues: toEventFormValues(editedEvent, clock.getNowMs()),
+    resolver: zodResolver(createEventFormSchema(clock.getNowMs, initialEvent)),
+    defaultValues: toEventFormValues(initialEvent, clock.getNowMs()),
     mode: 'onChange',
   });
   const start = useController({ control, name: 'startMs', rules: { deps: 'endMs' } }).field;
@@ -37,7 +40,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
 
   const save = useAsyncAction(async (fields: EventFields) => {
     if (eventId) {
-      await updateEvent(account, eventId, fields);
+      await updateEvent(account, eventId, fields, initialEvent);
       disableDiscardGuard();
       navigation.goBack();
     } else {
@@ -45,7 +48,7 @@ export function EventEditorScreen({ navigation, route }: ScreenProps<'EventEdito
       disableDiscardGuard();
       navigation.replace('EventDetail', { eventId: createdEventId });
     }
-  });
+  }, ERROR_MESSAGES);
 
   return (
     <Screen

@@ -3,7 +3,7 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { saveOwnProfile } from '../../../../client/profile/own-profile';
+import { getOwnProfile, saveOwnProfile } from '../../../../client/profile/own-profile';
 import { pickPhoto, type EncodedPhoto } from '../../../../client/profile/pick-photo';
 import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useDiscardGuard } from '../../../hooks/use-discard-guard';
@@ -30,6 +30,7 @@ export function ProfileEditor({ initialProfile, onSaved, ...headerProps }: Profi
   const account = useAccount();
   const showToast = useToast();
   const { control, handleSubmit, formState } = useCardForm(initialProfile);
+  const [profileAtMount] = useState(getOwnProfile(account));
   const themeId = useWatch({ control, name: 'themeId' });
   /** Undefined keeps the saved photo; null removes it. */
   const [newPhoto, setNewPhoto] = useState<EncodedPhoto | null>();
@@ -52,7 +53,7 @@ export function ProfileEditor({ initialProfile, onSaved, ...headerProps }: Profi
         tone: 'error',
       });
     }
-    await saveOwnProfile(account, card, newPhoto);
+    await saveOwnProfile(account, card, newPhoto, profileAtMount);
     disableDiscardGuard();
     onSaved?.();
   });

@@ -35,7 +35,7 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
   const account = useAccount();
   const { clock, random } = account.services;
   const showToast = useToast();
-  const editedReminder = useRecord('reminders', reminderId);
+  const [initialReminder] = useState(useRecord('reminders', reminderId));
   const connections = connectionIds.flatMap((id) => account.records.connections.get(id) ?? []);
   const [targets] = useState(() =>
     connectionIds.map((connectionId) => ({
@@ -45,8 +45,8 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
   );
 
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createReminderFormSchema(clock.getNowMs, editedReminder)),
-    defaultValues: toReminderFormValues(editedReminder, clock.getNowMs()),
+    resolver: zodResolver(createReminderFormSchema(clock.getNowMs, initialReminder)),
+    defaultValues: toReminderFormValues(initialReminder, clock.getNowMs()),
     mode: 'onChange',
   });
   const dueTime = useController({ control, name: 'dueMs' });
@@ -56,7 +56,7 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
   // A monthly series from the 31st stays on the 31st, even while it is due on 28 February.
   const isNewSeries = dueTime.fieldState.isDirty || repeat.fieldState.isDirty;
   const seriesStartMs =
-    editedReminder && !isNewSeries ? getSeriesStartMs(editedReminder) : dueTime.field.value;
+    initialReminder && !isNewSeries ? getSeriesStartMs(initialReminder) : dueTime.field.value;
 
   function describeResult({ dueAt }: ReminderFields): string {
     if (reminderId) return 'Reminder updated';
@@ -67,7 +67,7 @@ export function ReminderEditorScreen({ navigation, route }: ScreenProps<'Reminde
 
   const saveForm = useAsyncAction(
     async (fields: ReminderFields) => {
-      await saveReminders(account, targets, fields);
+      await saveReminders(account, targets, fields, initialReminder);
       disableDiscardGuard();
       navigation.goBack();
       const permission = await account.reminderScheduler.requestPermission();
