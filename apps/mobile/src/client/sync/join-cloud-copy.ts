@@ -21,7 +21,13 @@ export async function joinCloudCopy(account: AccountContext): Promise<void> {
   // The new epoch is stored last, so that the next attempt repeats an interrupted reset.
   await resetServerRevisions(account);
   const cloudCopy = { epoch, deviceId: account.services.random.createUuid() };
-  await account.localValues.set(SYNC_STATE, { isEnabled: true, wasOffered: true, cloudCopy });
+  const installedAtMs = await account.services.installation.getInstalledAtMs();
+  await account.localValues.set(SYNC_STATE, {
+    isEnabled: true,
+    wasOffered: true,
+    cloudCopy,
+    installedAtMs,
+  });
 }
 
 /** The revisions of an earlier cloud copy mean nothing to a new one. */

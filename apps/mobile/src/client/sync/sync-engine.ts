@@ -5,6 +5,7 @@ import { createSerialQueue } from '../async/serial-queue';
 import { callAccountFunction } from './call-account-function';
 import { joinCloudCopy } from './join-cloud-copy';
 import { refreshCloudCard } from './refresh-cloud-cards';
+import { renewDeviceIdIfCopied } from './renew-device-id';
 import { runSync } from './run-sync';
 import { listPendingRecords } from './sync-collections';
 import { createSyncCache, type SyncProgress, type SyncRun } from './sync-run';
@@ -77,13 +78,14 @@ export function startSyncEngine(account: AccountContext): SyncEngine {
   async function runQueuedSync() {
     queuedSync = undefined;
     if (!canSendRequests()) return;
-    const run = createRun();
     const shouldCheckCards = isCardCheckDue;
     isCardCheckDue = false;
-    store.setState({ isSyncing: run !== undefined });
+    store.setState({ isSyncing: getSyncState(account).isEnabled });
 
     let errorCode: string | undefined;
     try {
+      await renewDeviceIdIfCopied(account);
+      const run = createRun();
       await (run ? runSync(run, shouldCheckCards) : withdrawCardIfPending());
     } catch (error) {
       if (getErrorCode(error) !== 'syncStopped') errorCode = getErrorCode(error) ?? 'unknown';

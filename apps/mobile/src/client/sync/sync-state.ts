@@ -11,6 +11,8 @@ const syncStateSchema = z.object({
   wasOffered: z.boolean().optional(),
   /** The cloud copy to which the records' `serverRevision` refers. Kept while sync is off. */
   cloudCopy: z.object({ epoch: z.string(), deviceId: z.string() }).optional(),
+  /** The installation time of the app that created `cloudCopy.deviceId`. */
+  installedAtMs: z.number().optional(),
   /** Sync turned itself off, because the cloud copy was removed from elsewhere. */
   wasCloudCopyRemoved: z.boolean().optional(),
   /** Sync was turned off, and the server still shares the user's card. */
