@@ -1,11 +1,11 @@
-import { getConnectionId, type Coordinates, type LocatedPlace } from '@wellmet/core';
+import { getConnectionId, type LatLng, type LocatedPlace } from '@wellmet/core';
 
 /** Where every fake phone starts: Praça do Comércio, Lisbon. */
-export const START_POSITION: Coordinates = { lat: 38.7076, lng: -9.1365 };
+export const START_POSITION: LatLng = { lat: 38.7076, lng: -9.1365 };
 /** At the latitude of START_POSITION. */
 const METERS_PER_LATITUDE_DEGREE = 111_010;
 
-export function getPositionNorthOfStart(distanceMeters: number): Coordinates {
+export function getPositionNorthOfStart(distanceMeters: number): LatLng {
   return {
     lat: START_POSITION.lat + distanceMeters / METERS_PER_LATITUDE_DEGREE,
     lng: START_POSITION.lng,

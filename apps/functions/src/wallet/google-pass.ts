@@ -1,5 +1,5 @@
 import { createPrivateKey } from 'node:crypto';
-import { getCardTheme, getInitials, SECOND_MS } from '@wellmet/core';
+import { getCardTheme, abbreviateName, SECOND_MS } from '@wellmet/core';
 import { SignJWT } from 'jose';
 import { derivePassId, PASS_LINK_LIFETIME_SECONDS, type PassContent } from './pass-content';
 import type { GoogleCredentials } from './wallet-settings';
@@ -22,7 +22,7 @@ function listPassFaces({ card, inviteLink }: PassContent): object[] {
     { header, logo, subheader },
     { header, logo },
     { header },
-    { header: toLocalizedString(getInitials(card.displayName)) },
+    { header: toLocalizedString(abbreviateName(card.displayName)) },
   ];
 }
 

@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 import { describe, expect, it } from 'vitest';
-import { getDistanceMeters, type Coordinates } from './distance';
+import { getDistanceMeters, type LatLng } from './distance';
 import { findPlacesInRange, type Place } from './place';
 
 const AZIMUTHS = Array.from({ length: 24 }, (_, index) => index * 15);
 
 /** Computed by GeographicLib, which implements Karney's algorithm rather than Vincenty's. */
-function getDestination({ lat, lng }: Coordinates, azimuth: number, distanceMeters: number) {
+function getDestination({ lat, lng }: LatLng, azimuth: number, distanceMeters: number) {
   const { lat2, lon2 } = Geodesic.WGS84.Direct(lat, lng, azimuth, distanceMeters);
   return { lat: lat2, lng: lon2 };
 }
 
-function createPlacesAround(center: Coordinates, distanceMeters: number): Place[] {
+function createPlacesAround(center: LatLng, distanceMeters: number): Place[] {
   return AZIMUTHS.map((azimuth) => ({
     id: `${distanceMeters} m`,
     name: 'Kiosk',

@@ -1,5 +1,5 @@
 /** Degrees on the WGS 84 ellipsoid. */
-export type Coordinates = { lat: number; lng: number };
+export type LatLng = { lat: number; lng: number };
 
 const EQUATORIAL_RADIUS_METERS = 6_378_137;
 const FLATTENING = 1 / 298.257223563;
@@ -13,7 +13,7 @@ const MAX_ITERATION_COUNT = 100;
  * A spherical formula errs by up to 0.84 m in 150 m. This one errs by less than 1 mm, except for
  * nearly antipodal points, where the iteration does not converge and the error is below 1%.
  */
-export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
+export function getDistanceMeters(from: LatLng, to: LatLng): number {
   const fromLatitude = getReducedLatitude(from.lat);
   const toLatitude = getReducedLatitude(to.lat);
   const longitudeDifference = toRadians(to.lng - from.lng);

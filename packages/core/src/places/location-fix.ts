@@ -1,11 +1,11 @@
-import type { Coordinates } from './distance';
+import type { LatLng } from './distance';
 
 export const MAX_FIX_ACCURACY_METERS = 100;
 export const FIX_TIMEOUT_MS = 15_000;
 /** Above FIX_TIMEOUT_MS, because iOS may return its first fix after failing to improve on it. */
 const MAX_FIX_AGE_MS = 30_000;
 
-export interface LocationFix extends Coordinates {
+export interface LocationFix extends LatLng {
   /** The radius of uncertainty; null when the platform reports none. */
   accuracyMeters: number | null;
   /** The time from the measurement to its delivery. */
@@ -13,7 +13,7 @@ export interface LocationFix extends Coordinates {
 }
 
 /** Where and when a fix confirmed the user to be. */
-export interface VerifiedLocation extends Coordinates {
+export interface VerifiedLocation extends LatLng {
   verifiedAt: string;
 }
 

@@ -1,9 +1,9 @@
-import type { Coordinates } from './distance';
+import type { LatLng } from './distance';
 import { roundCoordinate } from './place-payload';
 
 /** A URL that opens the platform's maps app on a pin, with `name` only as the pin's label. */
 export function getMapsUrl(
-  { name, lat, lng }: Coordinates & { name: string },
+  { name, lat, lng }: LatLng & { name: string },
   platform: 'ios' | 'android',
 ): string {
   const position = `${roundCoordinate(lat)},${roundCoordinate(lng)}`;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateTimeSchema } from '../common';
-import { getDistanceMeters, type Coordinates } from './distance';
+import { getDistanceMeters, type LatLng } from './distance';
 
 export const PLACE_RADIUS_METERS = 150;
 
@@ -37,7 +37,7 @@ export const placeSchema = z.looseObject({
 });
 export type Place = z.infer<typeof placeSchema>;
 export type PlaceStatus = Place['status'];
-export type LocatedPlace = Place & Coordinates;
+export type LocatedPlace = Place & LatLng;
 
 export function hasCoordinates(place: Place): place is LocatedPlace {
   return place.lat !== undefined && place.lng !== undefined;
@@ -49,7 +49,7 @@ export function toPlaceCategory(category: string): PlaceCategory {
 }
 
 /** The places within PLACE_RADIUS_METERS of `center`, nearest first. */
-export function findPlacesInRange(places: readonly Place[], center: Coordinates): LocatedPlace[] {
+export function findPlacesInRange(places: readonly Place[], center: LatLng): LocatedPlace[] {
   return places
     .filter(hasCoordinates)
     .map((place) => ({ place, distanceMeters: getDistanceMeters(center, place) }))

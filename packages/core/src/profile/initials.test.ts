@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getInitials } from './initials';
+import { abbreviateName } from './initials';
 
 it.each([
   ['ada van okafor', 'AO'],
@@ -9,5 +9,5 @@ it.each([
   ['山田 太郎', '山太'],
   ['', ''],
 ])('abbreviates %j as %j', (displayName, expected) => {
-  expect(getInitials(displayName)).toBe(expected);
+  expect(abbreviateName(displayName)).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { getInitials } from '@wellmet/core/src/profile/initials';
+import { abbreviateName } from '@wellmet/core/src/profile/initials';
 import type { CardFields } from '@wellmet/core/src/profile/profile';
 import { formatCardVCard, getVCardFileName } from '@wellmet/core/src/sharing/card-vcard';
 import { getContactMethods, type ContactMethod } from '@wellmet/core/src/sharing/contact-methods';
@@ -30,7 +30,7 @@ function setVCardDownload(link: HTMLElement, card: CardFields) {
 }
 
 export function renderCard(card: CardFields): void {
-  getElement('initials').textContent = getInitials(card.displayName);
+  getElement('initials').textContent = abbreviateName(card.displayName);
   getElement('name').textContent = card.displayName;
   getElement('subtitle').textContent = [card.headline, card.company].filter(Boolean).join(' · ');
   getElement('message').textContent = card.message ?? '';

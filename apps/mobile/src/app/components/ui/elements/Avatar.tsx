@@ -1,4 +1,4 @@
-import { getCardTheme, getInitials, type Profile } from '@wellmet/core';
+import { getCardTheme, abbreviateName, type Profile } from '@wellmet/core';
 import { Image } from 'expo-image';
 import { StyleSheet, Text, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -35,7 +35,7 @@ export function Avatar({ person, dataUri, size = sizes.avatar, hasRing }: Avatar
         numberOfLines={1}
         style={[styles.initials, { color: theme.base, fontSize: size * 0.36 }]}
       >
-        {getInitials(person.displayName)}
+        {abbreviateName(person.displayName)}
       </Text>
       {uri ? (
         <Image

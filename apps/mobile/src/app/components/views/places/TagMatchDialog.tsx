@@ -14,7 +14,7 @@ import { RowGroup } from '../../ui/elements/RowGroup';
 import { Dialog } from '../../ui/modals/Dialog';
 import { Sheet } from '../../ui/modals/Sheet';
 import { CategoryIcon } from './CategoryIcon';
-import { formatDistance, PLACE_ERROR_MESSAGES } from './place-text';
+import { formatMeters, PLACE_ERROR_MESSAGES } from './place-text';
 
 export type TagMatch = Exclude<TagResult, { type: 'created' }>;
 
@@ -68,7 +68,7 @@ export function TagMatchDialog({ match, onFinish, onCancel }: TagMatchDialogProp
           <ListRow
             key={place.id}
             title={place.name}
-            subtitle={`${formatDistance(getDistanceMeters(match.draft, place))} away`}
+            subtitle={`${formatMeters(getDistanceMeters(match.draft, place))} away`}
             maxLineCount={2}
             leading={<CategoryIcon category={place.category} />}
             onPress={() => choosePlace.run(place)}

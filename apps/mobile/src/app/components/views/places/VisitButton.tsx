@@ -5,7 +5,7 @@ import { useAsyncAction } from '../../../hooks/use-async-action';
 import { useAccount } from '../../../providers/contexts';
 import { Button } from '../../ui/buttons/Button';
 import { LocationFailureDialog } from './LocationFailureDialog';
-import { formatDistance, PLACE_ERROR_MESSAGES } from './place-text';
+import { formatMeters, PLACE_ERROR_MESSAGES } from './place-text';
 import { useLocationCheck } from './use-location-check';
 import { useTagFeedback } from './use-tag-feedback';
 
@@ -21,8 +21,8 @@ export function VisitButton({ place }: { place: LocatedPlace }) {
     const { isInRange } = await tagSavedPlace(account, place, location);
     if (isInRange) return showTagFeedback(place);
     setFailure({
-      title: `You’re ${formatDistance(getDistanceMeters(location, place))} away`,
-      message: `Get within ${formatDistance(PLACE_RADIUS_METERS)} of ${place.name} to tag it.`,
+      title: `You’re ${formatMeters(getDistanceMeters(location, place))} away`,
+      message: `Get within ${formatMeters(PLACE_RADIUS_METERS)} of ${place.name} to tag it.`,
     });
   }, PLACE_ERROR_MESSAGES);
 

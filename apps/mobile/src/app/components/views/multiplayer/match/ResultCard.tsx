@@ -3,12 +3,12 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { colors, motion, radii, spacing } from '../../../../theme';
 import { AppText } from '../../../ui/elements/AppText';
 import { IconBadge } from '../../../ui/elements/IconBadge';
-import type { MatchResult } from './describe-result';
+import type { MatchResultText } from './describe-result';
 
 /** Lets the players see the last move before the card covers it. */
 const LAST_MOVE_DELAY_MS = 600;
 
-interface ResultCardProps extends MatchResult {
+interface ResultCardProps extends MatchResultText {
   isGameFinished: boolean;
 }
 

@@ -7,7 +7,7 @@ import type { MatchSession, MatchState } from '../../../../../client/multiplayer
 import type { Icon } from '../../../ui/elements/icon';
 import { getShortName } from '../short-name';
 
-export interface MatchResult {
+export interface MatchResultText {
   icon: Icon;
   title: string;
   message: string;
@@ -16,7 +16,10 @@ export interface MatchResult {
 }
 
 /** Undefined while the game is in progress. A finished game keeps its result when the opponent leaves. */
-export function describeResult(state: MatchState, session: MatchSession): MatchResult | undefined {
+export function describeResult(
+  state: MatchState,
+  session: MatchSession,
+): MatchResultText | undefined {
   const { scores, isFinished } = state.match.game;
   if (!isFinished && state.status !== 'opponentLeft') return undefined;
   if (!isFinished) {
