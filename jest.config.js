@@ -1,3 +1,6 @@
+// Inherited by the workers, so that expected dates and times do not depend on the computer.
+Object.assign(process.env, { TZ: 'UTC', LC_ALL: 'en_US.UTF-8' });
+
 const BABEL_TRANSFORM = [
   'babel-jest',
   { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },

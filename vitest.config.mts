@@ -1,5 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
+// Inherited by the workers. A test of another time zone sets its own.
+process.env.TZ = 'UTC';
+
 const TIMEOUTS = { testTimeout: 120_000, hookTimeout: 120_000 };
 
 /** These files share imported modules, which hold no state. Importing takes longer than testing. */

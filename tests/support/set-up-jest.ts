@@ -1,5 +1,8 @@
 import { Dimensions } from 'react-native';
 
+// React captures a stack for each element, and Jest's limit of 100 frames slows every render.
+Error.stackTraceLimit = 10;
+
 // React Native's mock reports fontScale 2.
 Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
