@@ -6,6 +6,7 @@ import { colors } from '../../../theme';
 import { describeActivity } from './describe-activity';
 
 export const CELL_RADIUS = 2;
+const CELL_MARGIN = 1;
 
 interface HeatmapCellProps extends Omit<HeatmapDay, 'connections'> {
   color: string;
@@ -26,20 +27,19 @@ export const HeatmapCell = memo(function HeatmapCell({
       // Otherwise a screen reader would stop at up to 182 empty days.
       aria-hidden={getHeatmapBucket(day) === '0'}
       onPress={() => onSelect(day.startMs)}
-      style={styles.cell}
+      hitSlop={CELL_MARGIN}
+      style={[styles.cell, { backgroundColor: color }]}
     >
-      <View style={[styles.fill, { backgroundColor: color }]} />
       {isSelected && <View style={styles.selectionRing} />}
     </Pressable>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { aspectRatio: 0.75, padding: 1 },
-  fill: { flex: 1, borderRadius: CELL_RADIUS },
+  cell: { aspectRatio: 0.75, margin: CELL_MARGIN, borderRadius: CELL_RADIUS },
   selectionRing: {
     position: 'absolute',
-    inset: -1.5,
+    inset: -2.5,
     borderRadius: 2 * CELL_RADIUS,
     borderWidth: 1.5,
     borderColor: colors.light,
