@@ -1,7 +1,7 @@
 import type { Linking } from '@wellmet/mobile/src/client/services/linking';
 import { createEmitter } from './emitter';
 
-export const APP_SETTINGS_URL = 'app-settings:';
+const APP_SETTINGS_URL = 'app-settings:';
 
 export interface FakeLinking extends Linking {
   openedUrls: string[];

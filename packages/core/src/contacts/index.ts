@@ -11,7 +11,6 @@ export { splitDisplayName } from './contact-name';
 export * from './incremental-task';
 export { mergeContact } from './merge-contact';
 export * from './vcard/format-vcard';
-export { parseVCards } from './vcard/parse-vcards';
 export * from './format-connections';
 export * from './parse-contact-file';
 export * from './plan-import';

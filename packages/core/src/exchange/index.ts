@@ -8,4 +8,4 @@ export * from './peer-grid';
 export { computePhotoId, isAcceptablePeerPhoto } from './peer-photo';
 export * from './protocol-error';
 export * from './secure-channel';
-export { createAdvertisementId, createExchangeNonce, peerUserIdSchema } from './wire-fields';
+export { createAdvertisementId, createExchangeNonce } from './wire-fields';

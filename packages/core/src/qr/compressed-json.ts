@@ -3,7 +3,7 @@ import { deflateSync, inflateSync } from 'fflate';
 
 /** The most that a phone camera reliably reads from another phone's screen, at level L. */
 export const MAX_QR_BYTES = 425;
-export const MAX_INFLATED_BYTES = 65_536;
+const MAX_INFLATED_BYTES = 65_536;
 
 /** JSON, deflated, in base64url: ASCII only, so no scanner has to guess a character set. */
 export function encodeCompressedJson(value: unknown): string {

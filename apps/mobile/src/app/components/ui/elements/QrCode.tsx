@@ -15,7 +15,7 @@ interface QrCodeProps {
 }
 
 /** The width and height of a <QrCode>, quiet zone included. */
-export function useQrCodeSize(): number {
+function useQrCodeSize(): number {
   const { width, height } = useWindowDimensions();
   return Math.min(Math.min(width, sizes.maxContentWidth) - 2 * spacing.lg, height / 2);
 }
