@@ -1,7 +1,7 @@
 import { toIsoDateTime, type Connection, type Meetup, type Reminder } from '@wellmet/core';
 import { createSeededRandom } from '../fakes/seeded-random';
 
-/** A scheduled reminder with only the fields that the specification names. */
+/** A scheduled reminder with only its required fields. */
 export function buildReminder(
   connectionId: string,
   dueMs: number,

@@ -16,7 +16,7 @@ const TEXT_TOKENS = [
   ...['Zoë', 'Мир', '山田', 'نور', '👩‍🔬', 'met at the end of '],
 ];
 
-/** Has only the fields of the spec's data model, unless `card` or `fields` add others. */
+/** Has only the required fields, unless `card` or `fields` add others. */
 function buildSpecConnection(card: object, fields: object = {}): Connection {
   const profile = { id: '1', displayName: 'Ada', themeId: 'iris', links: [], socials: [] };
   return {
@@ -106,7 +106,7 @@ describe('formatConnectionsCsv', () => {
     expect(formatConnectionsCsv([])).toMatch(/^\ufeffname,/);
   });
 
-  it('writes a connection that has only the spec’s fields', () => {
+  it('writes a connection that has only the required fields', () => {
     const links = [{ label: 'Site', url: 'https://example.com' }];
     expect(readCsvRow(buildSpecConnection({ links }, { tags: ['A', 'B'] }))).toMatchObject({
       name: 'Ada',

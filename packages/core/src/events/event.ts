@@ -12,6 +12,6 @@ export const eventSchema = z.looseObject({
   /** True when this account created the room, and so publishes its name and times. */
   isRoomOwner: z.boolean().optional(),
 });
-/** The spec's Event; the suffix avoids the global `Event` type. */
+/** The suffix avoids the global `Event` type. */
 export type EventRecord = z.infer<typeof eventSchema>;
 export type EventFields = Pick<EventRecord, 'name' | 'startAt' | 'endAt'>;

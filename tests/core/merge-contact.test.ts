@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { buildConnection } from '../../../../dev/sample-data/sample-connections';
-import { getMergeResult, mergeContact } from './merge-contact';
+import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
+import { getMergeResult, mergeContact } from '@wellmet/core/src/contacts/merge-contact';
 
 const displayName = 'A. Okafor';
 const ada = buildConnection('Ada Okafor', {

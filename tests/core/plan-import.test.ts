@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { buildConnection } from '../../../../dev/sample-data/sample-connections';
-import { connectionSchema, type Connection } from '../connections/connection';
-import type { Contact, PartialContact } from './contact';
-import { runTaskToCompletion } from './incremental-task';
-import { mergeContact } from './merge-contact';
-import { planImport } from './plan-import';
+import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
+import { connectionSchema, type Connection } from '@wellmet/core/src/connections/connection';
+import type { Contact, PartialContact } from '@wellmet/core/src/contacts/contact';
+import { runTaskToCompletion } from '@wellmet/core/src/contacts/incremental-task';
+import { mergeContact } from '@wellmet/core/src/contacts/merge-contact';
+import { planImport } from '@wellmet/core/src/contacts/plan-import';
 
 const NOW = '2027-03-10T12:00:00.000Z';
 

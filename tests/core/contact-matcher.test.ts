@@ -1,7 +1,10 @@
 import { expect, it } from 'vitest';
-import { buildConnection } from '../../../../dev/sample-data/sample-connections';
-import type { PartialContact } from './contact';
-import { createContactMatcher, findMatchCandidates } from './contact-matcher';
+import { buildConnection } from '@wellmet/dev/sample-data/sample-connections';
+import type { PartialContact } from '@wellmet/core/src/contacts/contact';
+import {
+  createContactMatcher,
+  findMatchCandidates,
+} from '@wellmet/core/src/contacts/contact-matcher';
 
 const ada = buildConnection('Ada Okafor', {
   card: {
