@@ -6,17 +6,14 @@ const BABEL_TRANSFORM = [
   { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
 ];
 
-/** Prefixes of the packages that are published as ES modules, Flow or JSX. */
-const UNCOMPILED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  'expo',
-  '@expo',
+/** Prefixes of the packages that are published as Flow, JSX or worklets. */
+const BABEL_PACKAGES = ['react-native', '@react-native', 'expo', '@expo', '@shopify/flash-list'];
+/** Prefixes of the packages that are published as plain ES modules. */
+const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@noble',
   '@exodus',
-  '@shopify/flash-list',
   'lucide-react-native',
   'firebase',
   '@firebase',
@@ -30,9 +27,13 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/set-up-jest.ts'],
-  transform: { '\\.[jt]sx?$': BABEL_TRANSFORM, '\\.mjs$': BABEL_TRANSFORM },
+  transform: {
+    [`/node_modules/(${ES_MODULE_PACKAGES.join('|')})/.*\\.m?js$`]:
+      '<rootDir>/tests/support/esbuild-transformer.js',
+    '\\.[jt]sx?$': BABEL_TRANSFORM,
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    `/node_modules/(?!(${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')}))`,
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

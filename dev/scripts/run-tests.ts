@@ -9,5 +9,9 @@ runScript(async () => {
   await runProcess('vitest', ['run', '--project=unit', '--project=client', '--project=build']);
   await runProcess('jest', []);
   await ensureServers();
-  await runProcess('vitest', ['run', '--project=firebase', '--project=browser']);
+  // The emulator tests run while the browser tests wait for Metro's bundle.
+  await Promise.all([
+    runProcess('vitest', ['run', '--project=firebase']),
+    runProcess('vitest', ['run', '--project=browser']),
+  ]);
 });
