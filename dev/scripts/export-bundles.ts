@@ -25,14 +25,13 @@ runScript(async () => {
       'apps/mobile/.env does not exist. Using .env.example: these bundles only check the build.',
     );
 
-  await runProcess(
-    'expo',
-    ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--no-bytecode'],
-    {
-      cwd: APP_DIRECTORY,
-      env: { ...EXPO_ENVIRONMENT, ...(isConfigured ? {} : readExampleEnvironment()) },
-    },
-  );
+  const args = ['export', '--platform', 'ios', '--platform', 'android', '--source-maps'];
+  // Metro's cache can hold modules with the inlined variables of an earlier export.
+  if (isConfigured) args.push('--clear');
+  await runProcess('expo', [...args, '--no-bytecode'], {
+    cwd: APP_DIRECTORY,
+    env: { ...EXPO_ENVIRONMENT, ...(isConfigured ? {} : readExampleEnvironment()) },
+  });
   readdirSync(OUTPUT_DIRECTORY, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.map'))
     .forEach(assertNoDevSources);
