@@ -6,6 +6,8 @@ import { findChromium } from '../scripts/prerequisites';
 export function launchChromium(extraArgs: string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
+    // Playwright's own handler exits the process before `runScript` has stopped the emulators.
+    handleSIGINT: false,
     args: [
       '--disable-gpu',
       '--disable-quic',
