@@ -85,6 +85,7 @@ it('gives incremental results equal to a full search for any key sequence', () =
         expect(getIds(getMatches(query))).toEqual(getIds(searchConnections(connections, query)));
       }
     }),
+    { seed: 1 },
   );
 });
 
