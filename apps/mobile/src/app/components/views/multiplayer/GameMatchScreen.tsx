@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { MatchSession } from '../../../../client/multiplayer/match-session';
 import { useAccount } from '../../../providers/contexts';
-import { KeepAwake } from '../arcade/frame/KeepAwake';
+import { KeepAwake } from '../../ui/elements/KeepAwake';
 import { BoxClaimMatch } from './box-claim/BoxClaimMatch';
 import { OddShapeDuelMatch } from './odd-shape-duel/OddShapeDuelMatch';
 

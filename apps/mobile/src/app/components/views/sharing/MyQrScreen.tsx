@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useKeepAwake } from 'expo-keep-awake';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { LAST_QR_MODE, type QrMode } from '../../../../client/sharing/sharing-preferences';
@@ -9,6 +8,7 @@ import { useAccount } from '../../../providers/contexts';
 import { Button } from '../../ui/buttons/Button';
 import { IconButton } from '../../ui/buttons/IconButton';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
+import { KeepAwake } from '../../ui/elements/KeepAwake';
 import { Screen } from '../../ui/layout/Screen';
 import { ExchangeCodePanel } from '../exchange/ExchangeCodePanel';
 import { CardCodePanel } from './CardCodePanel';
@@ -18,11 +18,6 @@ const MODE_OPTIONS = [
   { value: 'invite', label: 'Invite' },
   { value: 'vcard', label: 'Contact' },
 ] as const;
-
-function KeepAwake() {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return null;
-}
 
 export function MyQrScreen({ navigation, route }: ScreenProps<'MyQr'>) {
   const isFocused = useIsFocused();
